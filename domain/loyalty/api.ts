@@ -1,0 +1,29 @@
+import type { Endpoint } from '@/domain/common/api';
+
+import type { Voucher } from './types';
+
+/** A voucher as JSON carries it, with ISO 8601 instants. */
+export type SerializedVoucher = Omit<Voucher, 'validFrom' | 'validTo'> & {
+  validFrom: string;
+  validTo: string;
+};
+
+export interface LoyaltyApi {
+  /** Resolves a typed code, since members cannot read public vouchers. It reserves nothing. */
+  lookUpVoucher: Endpoint<{ code: string }, { voucher: SerializedVoucher }>;
+}
+
+export type LoyaltyFailureReason =
+  | 'voucherNotFound'
+  | 'voucherUsed'
+  | 'voucherExpired'
+  | 'voucherNotStarted'
+  | 'voucherLimitReached'
+  | 'minimumSpendNotMet'
+  | 'noEligibleItem'
+  | 'oneDiscountOnly'
+  | 'rewardUnavailable'
+  | 'notEnoughPoints'
+  | 'referralCodeNotFound'
+  | 'ownReferralCode'
+  | 'alreadyReferred';

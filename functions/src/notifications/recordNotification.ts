@@ -1,0 +1,23 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { NotificationEvent } from '@/domain/notifications/types';
+import { getCollection } from '@/functions/src/common/firestore';
+import type { ServerServices } from '@/functions/src/services/types';
+
+/** Records a notification in `transaction`. A trigger sends its push after the commit. */
+export function recordNotification(
+  { firestore, clock }: ServerServices,
+  transaction: Transaction,
+  userId: string,
+  event: NotificationEvent,
+): void {
+  const reference = getCollection(firestore, 'notifications').doc();
+  transaction.create(reference, {
+    id: reference.id,
+    userId,
+    event,
+    isRead: false,
+    pushStatus: 'pending',
+    createdAt: clock.now(),
+  });
+}

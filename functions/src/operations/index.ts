@@ -1,0 +1,3 @@
+import type { ServerFeature } from '@/functions/src/common/feature';
+
+export const operationsFeature: ServerFeature = {};

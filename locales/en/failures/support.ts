@@ -1,0 +1,3 @@
+import type { SupportFailureReason } from '@/domain/support/api';
+
+export const supportFailures: Record<SupportFailureReason, string> = {};

@@ -1,0 +1,3 @@
+import type { AccountsFailureReason } from '@/domain/accounts/api';
+
+export const accountsFailures: Record<AccountsFailureReason, string> = {};

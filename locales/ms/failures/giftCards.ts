@@ -1,0 +1,3 @@
+import type { GiftCardsFailureReason } from '@/domain/giftCards/api';
+
+export const giftCardsFailures: Record<GiftCardsFailureReason, string> = {};

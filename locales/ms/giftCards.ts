@@ -1,0 +1,3 @@
+import type { giftCards as english } from '@/locales/en/giftCards';
+
+export const giftCards: typeof english = {};
