@@ -15,12 +15,14 @@ export type NotificationEvent =
   | { kind: 'giftReceived' | 'giftIssued'; giftCardId: string; amountSen: number }
   | { kind: 'voucherIssued'; voucherId: string; source: Voucher['source'] }
   | { kind: 'supportReply'; ticketId: string }
-  | { kind: 'offer'; text: Partial<Record<Language, NotificationText>> };
+  | { kind: 'offer'; text: OfferText };
 
 export interface NotificationText {
   title: string;
   body: string;
 }
+
+export type OfferText = { en: NotificationText } & Partial<Record<Language, NotificationText>>;
 
 export interface MemberNotification {
   id: string;
@@ -29,5 +31,9 @@ export interface MemberNotification {
   /** The only field that the member writes. */
   isRead: boolean;
   pushStatus: 'pending' | 'sent' | 'skipped';
+  /** After a partial failure: the devices that the next attempt is limited to. */
+  retryTokens?: string[];
   createdAt: Date;
+  /** The document's TTL field. */
+  expiresAt?: Date;
 }

@@ -1,3 +1,10 @@
 import type { ServerFeature } from '@/functions/src/common/feature';
 
-export const notificationsFeature: ServerFeature = {};
+import { pushNotification } from './pushNotification';
+import { registerPushToken, unregisterPushToken } from './pushTokens';
+import { sendCampaign } from './sendCampaign';
+
+export const notificationsFeature: ServerFeature = {
+  callables: { registerPushToken, unregisterPushToken },
+  triggers: { pushNotification, sendCampaign },
+};

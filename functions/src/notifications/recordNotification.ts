@@ -1,8 +1,11 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addMilliseconds, DAY_MS } from '@/domain/common/time';
 import type { NotificationEvent } from '@/domain/notifications/types';
 import { getCollection } from '@/functions/src/common/firestore';
 import type { ServerServices } from '@/functions/src/services/types';
+
+const RETENTION_MS = 90 * DAY_MS;
 
 /** Records a notification in `transaction`. A trigger sends its push after the commit. */
 export function recordNotification(
@@ -11,6 +14,7 @@ export function recordNotification(
   userId: string,
   event: NotificationEvent,
 ): void {
+  const createdAt = clock.now();
   const reference = getCollection(firestore, 'notifications').doc();
   transaction.create(reference, {
     id: reference.id,
@@ -18,6 +22,7 @@ export function recordNotification(
     event,
     isRead: false,
     pushStatus: 'pending',
-    createdAt: clock.now(),
+    createdAt,
+    expiresAt: addMilliseconds(createdAt, RETENTION_MS),
   });
 }

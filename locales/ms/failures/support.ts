@@ -1,3 +1,5 @@
 import type { SupportFailureReason } from '@/domain/support/api';
 
-export const supportFailures: Record<SupportFailureReason, string> = {};
+export const supportFailures: Record<SupportFailureReason, string> = {
+  threadFull: 'Perbualan ini sudah penuh. Mulakan perbualan baharu untuk meneruskan.',
+};

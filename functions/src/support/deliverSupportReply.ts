@@ -1,0 +1,49 @@
+import { parseMessages } from '@/domain/support/messages';
+import type { SupportMessage, SupportTicket } from '@/domain/support/types';
+import { readActiveMember } from '@/functions/src/common/access';
+import type { Trigger } from '@/functions/src/common/feature';
+import { getCollection, readDocument } from '@/functions/src/common/firestore';
+import { recordNotification } from '@/functions/src/notifications/recordNotification';
+
+function countReplies(messages: SupportMessage[]): number {
+  return messages.filter(({ from }) => from === 'support').length;
+}
+
+/** Returns the fields that the operator's edit changes, or undefined if it is already applied. */
+function getTicketUpdate(ticket: SupportTicket, now: Date) {
+  const typedReplies = parseMessages({ ...ticket, messages: [ticket.reply] }, now);
+  const messages = [...parseMessages(ticket, now), ...typedReplies];
+  const replyCount = countReplies(messages);
+  const needsReply = ticket.status !== 'closed' && messages.at(-1)?.from === 'member';
+
+  const hasNewReply = typedReplies.length > 0 || replyCount > (ticket.notifiedReplyCount ?? 0);
+  const isCurrent =
+    replyCount === (ticket.notifiedReplyCount ?? 0) && needsReply === ticket.needsReply;
+  if (isCurrent && !hasNewReply) return undefined;
+
+  const updatedAt = hasNewReply ? now : (ticket.updatedAt ?? now);
+  const fields = { messages, reply: '', needsReply, notifiedReplyCount: replyCount, updatedAt };
+  return { fields, hasNewReply };
+}
+
+/** Notifies the member of a reply, whether typed in `reply` or appended to `messages`. */
+export const deliverSupportReply: Trigger = {
+  collection: 'supportTickets',
+  event: 'written',
+  async run(services, { id }) {
+    const reference = getCollection(services.firestore, 'supportTickets').doc(id);
+    await services.firestore.runTransaction(async (transaction) => {
+      const ticket = await readDocument(reference, transaction);
+      const update = ticket?.userId && getTicketUpdate(ticket, services.clock.now());
+      if (!update) return;
+
+      transaction.update(reference, update.fields);
+      if (update.hasNewReply && (await readActiveMember(services, ticket.userId))) {
+        recordNotification(services, transaction, ticket.userId, {
+          kind: 'supportReply',
+          ticketId: id,
+        });
+      }
+    });
+  },
+};
