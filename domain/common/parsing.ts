@@ -13,3 +13,7 @@ export type ParseResult<T> =
 export function keepValid<T>(results: ParseResult<T>[]): T[] {
   return results.flatMap((result) => (result.isValid ? [result.value] : []));
 }
+
+export function getValidValue<T>(result: ParseResult<T>): T | undefined {
+  return result.isValid ? result.value : undefined;
+}
