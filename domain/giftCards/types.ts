@@ -1,4 +1,5 @@
 export const GIFT_CARD_AMOUNTS_SEN = [2000, 5000, 10000] as const;
+export const GIFT_CODE_LENGTH = 16;
 
 export interface GiftCard {
   id: string;
@@ -6,6 +7,8 @@ export interface GiftCard {
   code: string;
   amountSen: number;
   buyerId: string;
+  /** First name only, for the recipient. Removed when the buyer's data is deleted. */
+  senderName?: string;
   /** False for a card that the buyer bought for themselves. */
   isGift?: boolean;
   recipientPhone?: string;

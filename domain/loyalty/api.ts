@@ -1,12 +1,6 @@
 import type { Endpoint } from '@/domain/common/api';
 
-import type { Voucher } from './types';
-
-/** A voucher as JSON carries it, with ISO 8601 instants. */
-export type SerializedVoucher = Omit<Voucher, 'validFrom' | 'validTo'> & {
-  validFrom: string;
-  validTo: string;
-};
+import type { SerializedVoucher } from './serializedVoucher';
 
 export interface LoyaltyApi {
   /** Resolves a typed code, since members cannot read public vouchers. It reserves nothing. */

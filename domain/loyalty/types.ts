@@ -3,6 +3,8 @@ export interface Voucher {
   /** Absent (null in Firestore) for a public code. */
   userId?: string;
   code: string;
+  /** `normalizeCode(code)`, written by the server for lookups. */
+  normalizedCode?: string;
   kind: 'percent' | 'fixedSen' | 'freeItem';
   value: number;
   minSpendSen: number;

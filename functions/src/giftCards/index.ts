@@ -1,3 +1,6 @@
 import type { ServerFeature } from '@/functions/src/common/feature';
 
-export const giftCardsFeature: ServerFeature = {};
+import { purchaseGiftCard } from './purchaseGiftCard';
+import { redeemGiftCard } from './redeemGiftCard';
+
+export const giftCardsFeature: ServerFeature = { callables: { purchaseGiftCard, redeemGiftCard } };

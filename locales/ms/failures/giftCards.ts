@@ -1,3 +1,5 @@
 import type { GiftCardsFailureReason } from '@/domain/giftCards/api';
 
-export const giftCardsFailures: Record<GiftCardsFailureReason, string> = {};
+export const giftCardsFailures: Record<GiftCardsFailureReason, string> = {
+  giftCodeNotValid: 'Kod tidak sah',
+};

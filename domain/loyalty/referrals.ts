@@ -1,0 +1,2 @@
+export const REFERRAL_VOUCHER_SEN = 500;
+export const REFERRAL_VOUCHER_VALID_DAYS = 90;

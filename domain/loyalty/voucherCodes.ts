@@ -1,0 +1,18 @@
+import { normalizeCode } from '@/domain/common/codes';
+
+export const MAX_VOUCHER_CODE_LENGTH = 40;
+
+const SEPARATORS = ['', '-', ' '];
+
+/**
+ * Lists the usual ways to write `typedCode`: "Juice10" gives "JUICE10", "juice-10", "JUICE 10" and
+ * so on. Firestore compares strings exactly, so a query needs each of them.
+ */
+export function listCodeSpellings(typedCode: string): string[] {
+  const words = typedCode.match(/[a-z]+|\d+/gi) ?? [];
+  const spellings = SEPARATORS.map((separator) => words.join(separator)).flatMap((spelling) => [
+    spelling.toUpperCase(),
+    spelling.toLowerCase(),
+  ]);
+  return [...new Set([typedCode.trim(), normalizeCode(typedCode), ...spellings])];
+}
