@@ -1,3 +1,24 @@
-import type { common as english } from '@/locales/en/common';
-
-export const common: typeof english = {};
+export const common = {
+  appName: 'Petik',
+  back: 'Kembali',
+  close: 'Tutup',
+  cancel: 'Batal',
+  save: 'Simpan',
+  done: 'Selesai',
+  retry: 'Cuba lagi',
+  continue: 'Teruskan',
+  change: 'Tukar',
+  remove: 'Buang',
+  loading: 'Sedang dimuatkan',
+  signIn: 'Log masuk',
+  seeAll: 'Lihat semua',
+  browseMenu: 'Lihat menu',
+  clearSearch: 'Kosongkan carian',
+  increase: 'Tambah {{name}}',
+  decrease: 'Kurangkan {{name}}',
+  removeNamed: 'Buang {{name}}',
+  offlineTitle: 'Anda di luar talian',
+  offlineMessage: 'Semak sambungan anda, kemudian cuba lagi.',
+  errorTitle: 'Tidak dapat dimuatkan',
+  errorMessage: 'Ada masalah di pihak kami. Sila cuba lagi.',
+};

@@ -1,0 +1,21 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const ReducedMotionContext = createContext(false);
+
+export function useReducedMotion(): boolean {
+  return useContext(ReducedMotionContext);
+}
+
+/** Subscribes to the system setting. `ThemeProvider` calls it once for the whole tree. */
+export function useSystemReducedMotion(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}
