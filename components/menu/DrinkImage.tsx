@@ -39,7 +39,7 @@ export function DrinkImage({
     >
       {hasTile && <DrinkTile tileColor={isGreyed ? colors.skeleton : tileColor} />}
       <Image
-        source={hasImage ? { uri: imageUrl } : ILLUSTRATIONS.twoCups}
+        source={hasImage ? { uri: imageUrl } : ILLUSTRATIONS.fruitGroup}
         recyclingKey={imageUrl}
         contentFit="contain"
         cachePolicy="memory-disk"
