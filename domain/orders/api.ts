@@ -5,6 +5,7 @@ import type { CartLine, OrderLine, OrderStatus } from './types';
 
 export const MAX_LINE_COUNT = 30;
 export const MAX_LINE_QUANTITY = 20;
+export const MAX_PENDING_ORDER_COUNT = 5;
 export const MAX_CANCEL_REASON_LENGTH = 200;
 
 /** `cancelOrder` takes one of these, which the member reads in their language, or free text. */
@@ -57,6 +58,7 @@ export type OrdersFailureReason =
   | 'invalidPickupTime'
   | 'priceChanged'
   | 'belowMinimumCharge'
+  | 'aboveFpxLimit'
   | 'requestIdReused'
   | 'tooManyPendingOrders'
   | 'statusChanged'

@@ -66,6 +66,12 @@ export interface Order extends OrderTotals {
   readyEta?: Date;
   /** Due `paid` and `preparing` orders that precede this one at its store. */
   ordersAhead?: number;
+  /** The store's `prepMinutes` at placement. */
+  prepMinutes?: number;
+  /** While `paid`: when the order comes due or its `readyEta` passes. The queue job queries it. */
+  nextEstimateAt?: Date;
+  /** Hash of the `placeOrder` payload, which detects a reused `requestId`. */
+  requestHash?: string;
   failureReason?: PaymentFailureReason;
   cancellation?: { by: 'member' | 'staff' | 'system'; reason?: string };
   /** Present once money is owed back to the payment method. */
