@@ -1,0 +1,44 @@
+import { ALL_DIETARY_TAGS, type DrinkRecipe } from './drinkRecipe';
+
+export const HEALTHY_BLENDS: DrinkRecipe[] = [
+  {
+    id: 'beet-boost',
+    name: 'Beet Boost',
+    description: 'Beetroot, red apple and orange',
+    ingredients: ['Beetroot', 'Red apple', 'Orange'],
+    tags: ALL_DIETARY_TAGS,
+    farmOrigin: 'Cameron Highlands, Pahang',
+    tileColor: '#F3DFE8',
+    smallSize: { priceSen: 1200, kcal: 140 },
+  },
+  {
+    id: 'apple-cucumber',
+    name: 'Apple Cucumber',
+    description: 'Green apple, cucumber and celery',
+    ingredients: ['Green apple', 'Japanese cucumber', 'Celery', 'Lime'],
+    tags: ALL_DIETARY_TAGS,
+    farmOrigin: 'Lojing, Kelantan',
+    tileColor: '#EAF6E4',
+    smallSize: { priceSen: 1000, kcal: 105 },
+  },
+  {
+    id: 'turmeric-ginger',
+    name: 'Turmeric Ginger',
+    description: 'Turmeric, Bentong ginger and honey',
+    ingredients: ['Turmeric', 'Bentong ginger', 'Orange', 'Honey', 'Black pepper'],
+    tags: ['dairy-free'],
+    farmOrigin: 'Bentong, Pahang',
+    tileColor: '#FCF0D0',
+    smallSize: { priceSen: 1100, kcal: 100 },
+  },
+  {
+    id: 'cocoa-protein',
+    name: 'Cocoa Protein',
+    description: 'Cocoa, banana and whey protein',
+    ingredients: ['Cocoa', 'Dark chocolate', 'Banana', 'Whey protein', 'Fresh milk'],
+    tags: [],
+    farmOrigin: 'Tawau, Sabah',
+    tileColor: '#F1E3D6',
+    smallSize: { priceSen: 1500, kcal: 340 },
+  },
+];
