@@ -2,14 +2,14 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { object } from 'yup';
 
 import type { Member } from '@/domain/accounts/types';
-import { ApiFailure, hasFailureReason } from '@/domain/api';
+import { ApiFailure } from '@/domain/api';
 import { MINUTE_MS } from '@/domain/common/time';
 import { MAX_PENDING_ORDER_COUNT, type PlaceOrderRequest } from '@/domain/orders/api';
 import type { Order } from '@/domain/orders/types';
 import { requireMember, requireUid } from '@/functions/src/common/access';
 import { defineCallable, type Caller } from '@/functions/src/common/feature';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
-import { checkRateLimit, consumeRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
+import { checkRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
 import { changeBalance } from '@/functions/src/loyalty/ledger';
 import { createPaymentRecord } from '@/functions/src/payments/paymentRecord';
 import { createCheckoutUrl } from '@/functions/src/payments/paymentUrls';
@@ -98,13 +98,7 @@ function findOrCreateOrder(services: ServerServices, caller: Caller, request: Pl
 }
 
 export const placeOrder = defineCallable(placeOrderSchema, async (services, caller, request) => {
-  const order = await findOrCreateOrder(services, caller, request).catch(async (error: unknown) => {
-    // A refusal rolls its count back, which would leave guesses at voucher codes unlimited.
-    if (hasFailureReason(error, 'voucherNotFound')) {
-      await consumeRateLimit(services, PLACE_ORDER_LIMIT, requireUid(caller));
-    }
-    throw error;
-  });
+  const order = await findOrCreateOrder(services, caller, request);
   if (order.requestHash !== hashRequest(request)) throw new ApiFailure('requestIdReused');
 
   const { id: orderId, status } = order;

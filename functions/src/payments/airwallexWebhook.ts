@@ -1,9 +1,9 @@
 import * as logger from 'firebase-functions/logger';
 
-import { SEN_PER_RINGGIT } from '@/domain/common/money';
 import type { Payment } from '@/domain/payments/types';
 import type { HttpEndpoint } from '@/functions/src/common/feature';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
+import { toSen } from '@/functions/src/services/airwallex/resources';
 import type { WebhookEvent } from '@/functions/src/services/airwallex/types';
 import type { ServerServices } from '@/functions/src/services/types';
 
@@ -35,7 +35,7 @@ function recordEvent(
       objectId: typeof objectId === 'string' ? objectId : undefined,
       intentId: event.intentId,
       paymentId: payment?.id,
-      amountSen: typeof amount === 'number' ? Math.round(amount * SEN_PER_RINGGIT) : undefined,
+      amountSen: typeof amount === 'number' ? toSen(amount) : undefined,
       status: typeof status === 'string' ? status : undefined,
       receivedAt: clock.now(),
     });

@@ -5,7 +5,7 @@ import type { Payment } from '@/domain/payments/types';
 import { getCollection, processEachDocument } from '@/functions/src/common/firestore';
 import type { ServerServices } from '@/functions/src/services/types';
 
-import { getPaymentReference } from './paymentRecord';
+import { getPaymentReference, isCaptureRecorded } from './paymentRecord';
 import { isIntentClosed, reconcilePayment } from './reconcilePayment';
 
 const MAX_CHECK_INTERVAL_MS = HOUR_MS;
@@ -24,7 +24,8 @@ async function checkPayment(services: ServerServices, payment: Payment): Promise
   const now = services.clock.now();
   const elapsedMs = now.getTime() - payment.failedAt.getTime();
   const isFinished =
-    payment.capturedAt || (isIntentClosed(intent) && elapsedMs >= CLOSED_INTENT_CHECK_PERIOD_MS);
+    isCaptureRecorded(payment) ||
+    (isIntentClosed(intent) && elapsedMs >= CLOSED_INTENT_CHECK_PERIOD_MS);
   const intervalMs = Math.min(Math.max(elapsedMs, MINUTE_MS), MAX_CHECK_INTERVAL_MS);
   await getPaymentReference(services, payment.id).update({
     nextCheckAt: isFinished ? FieldValue.delete() : addMilliseconds(now, intervalMs),

@@ -10,7 +10,7 @@ import { readDocument } from '@/functions/src/common/firestore';
 import { consumeRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
 import type { ServerServices } from '@/functions/src/services/types';
 
-import { getPaymentReference } from './paymentRecord';
+import { getPaymentReference, isCaptureRecorded } from './paymentRecord';
 import { reconcilePayment } from './reconcilePayment';
 import { startPayment } from './startPayment';
 
@@ -34,7 +34,8 @@ async function requireOwnPayment(
     readDocument(getPaymentReference(services, paymentId)),
   ]);
   if (payment?.userId !== member.id) throw new ApiFailure('notFound');
-  if (!payment.capturedAt) await consumeRateLimit(services, GATEWAY_REQUEST_LIMIT, member.id);
+  if (!isCaptureRecorded(payment))
+    await consumeRateLimit(services, GATEWAY_REQUEST_LIMIT, member.id);
   return payment;
 }
 

@@ -7,16 +7,17 @@ import { prepareGiftCardIssue } from '@/functions/src/giftCards/issueGiftCard';
 import { recordNotification } from '@/functions/src/notifications/recordNotification';
 import { applyTransition } from '@/functions/src/orders/applyTransition';
 import { requireOrder } from '@/functions/src/orders/orderRecord';
+import { CURRENCY } from '@/functions/src/services/airwallex/resources';
 import type { PaymentIntent } from '@/functions/src/services/airwallex/types';
 import type { ServerServices } from '@/functions/src/services/types';
 
-import { getPaymentReference, readPayment } from './paymentRecord';
+import { getPaymentReference, isCaptureRecorded, readPayment } from './paymentRecord';
 import { recordPendingRefund } from './refundRecord';
 
 type PaymentStatus = Payment['status'];
 
 function matchesPayment(intent: PaymentIntent, payment: Payment): boolean {
-  return intent.currency === 'MYR' && intent.amountSen === payment.amountSen;
+  return intent.currency === CURRENCY && intent.amountSen === payment.amountSen;
 }
 
 async function writeFailure(
@@ -92,7 +93,7 @@ export function recordCapture(
 ): Promise<PaymentStatus> {
   return services.firestore.runTransaction(async (transaction) => {
     const payment = await readPayment(services, paymentId, transaction);
-    if (payment.capturedAt) return payment.status;
+    if (isCaptureRecorded(payment)) return payment.status;
 
     // A failed order has released its reservations. A gift card has none, so it can be issued late.
     const isDeliverable =

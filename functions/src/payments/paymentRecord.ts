@@ -10,6 +10,10 @@ export function getPaymentReference({ firestore }: ServerServices, paymentId: st
   return getCollection(firestore, 'payments').doc(paymentId);
 }
 
+export function isCaptureRecorded(payment: Payment): boolean {
+  return payment.status === 'succeeded' || payment.capturedAt !== undefined;
+}
+
 /** Reads a payment that is known to exist. */
 export async function readPayment(
   services: ServerServices,

@@ -7,7 +7,7 @@ import type { PaymentIntent } from '@/functions/src/services/airwallex/types';
 import type { ServerServices } from '@/functions/src/services/types';
 
 import { recordCapture, recordFailure } from './paymentOutcomes';
-import { recordIntentId } from './paymentRecord';
+import { isCaptureRecorded, recordIntentId } from './paymentRecord';
 
 export interface Reconciliation {
   status: Payment['status'];
@@ -65,7 +65,7 @@ export async function reconcilePayment(
   payment: Payment,
   requestedReason?: 'cancelled',
 ): Promise<Reconciliation> {
-  if (payment.capturedAt) return { status: payment.status };
+  if (isCaptureRecorded(payment)) return { status: payment.status };
   const isPending = payment.status === 'pending';
   const mustFail = isPending && hasTimedOut(payment, services.clock.now());
 
