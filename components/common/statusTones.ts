@@ -7,6 +7,7 @@ export const STATUS_TONES = {
   warning: { fill: 'warningTint', content: 'warning' },
   error: { fill: 'errorTint', content: 'error' },
   inverse: { fill: 'inverseSurface', content: 'onInverse' },
+  surface: { fill: 'surface', content: 'text' },
 } satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
 export type StatusTone = keyof typeof STATUS_TONES;

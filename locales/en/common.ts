@@ -19,6 +19,6 @@ export const common = {
   removeNamed: 'Remove {{name}}',
   offlineTitle: "You're offline",
   offlineMessage: 'Check your connection, then try again.',
-  errorTitle: "That didn't load",
+  errorTitle: 'That didn’t load',
   errorMessage: 'Something went wrong on our side. Please try again.',
 };

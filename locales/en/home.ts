@@ -1,1 +1,11 @@
-export const home = {};
+export const home = {
+  greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  namedGreeting: '{{greeting}}, {{name}}',
+  inSeason: 'In season',
+  fromTheMenu: 'Made fresh for you',
+  seeMenu: 'See menu',
+  until: 'Until {{date, dayMonth}}',
+  origin: 'From {{origin}}',
+  priceFrom: 'from {{priceSen, money}}',
+  shortcuts: { stores: 'Stores', rewards: 'Rewards', giftCards: 'Gift cards', refer: 'Refer' },
+};

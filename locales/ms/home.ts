@@ -1,3 +1,11 @@
-import type { home as english } from '@/locales/en/home';
-
-export const home: typeof english = {};
+export const home = {
+  greetings: { morning: 'Selamat pagi', afternoon: 'Selamat petang', evening: 'Selamat malam' },
+  namedGreeting: '{{greeting}}, {{name}}',
+  inSeason: 'Musim ini',
+  fromTheMenu: 'Segar untuk anda',
+  seeMenu: 'Lihat menu',
+  until: 'Hingga {{date, dayMonth}}',
+  origin: 'Dari {{origin}}',
+  priceFrom: 'dari {{priceSen, money}}',
+  shortcuts: { stores: 'Kedai', rewards: 'Ganjaran', giftCards: 'Kad hadiah', refer: 'Ajak rakan' },
+};

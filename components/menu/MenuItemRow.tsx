@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { spacing } from '@/constants/theme';
+import { formatSen } from '@/domain/common/money';
+import { getCheapestSize, pickDietaryTags } from '@/domain/menu/browsing';
+import { MERCHANDISE_CATEGORY, type MenuItem } from '@/domain/menu/types';
+import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
+
+import { DietaryBadges } from './DietaryBadges';
+import { DrinkImage } from './DrinkImage';
+import { QuickAddButton } from './QuickAddButton';
+
+interface MenuItemRowProps {
+  item: MenuItem;
+  isSoldOut: boolean;
+}
+
+export const MenuItemRow = memo(function MenuItemRow({ item, isSoldOut }: MenuItemRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const imageSize = useIsNarrow() ? 88 : 108;
+  const { priceSen, kcal } = getCheapestSize(item);
+  const tone = isSoldOut ? 'secondaryText' : 'text';
+  const pricePrefix = item.sizes.length > 1 ? `${t('menu.from')} ` : '';
+  const kcalText = item.category === MERCHANDISE_CATEGORY ? '' : t('menu.kcal', { kcal });
+  const accessibleParts = [
+    item.name,
+    isSoldOut && t('menu.soldOut'),
+    pricePrefix + formatSen(priceSen),
+    kcalText,
+    ...pickDietaryTags(item.tags).map((tag) => t(`menu.tags.${tag}`)),
+  ];
+
+  // The add button is a sibling of the card: a screen reader cannot reach a button inside another.
+  return (
+    <View style={styles.row}>
+      <Card
+        aria-label={accessibleParts.filter(Boolean).join(', ')}
+        padding={spacing.md}
+        onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+        style={styles.card}
+      >
+        <View style={styles.details}>
+          <Text variant="cardTitle" tone={tone} numberOfLines={2}>
+            {item.name}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {item.ingredients.join(', ') || item.description}
+          </Text>
+          <DietaryBadges tags={item.tags} isMuted={isSoldOut} />
+          <Text variant="secondary" style={styles.priceLine}>
+            {pricePrefix}
+            <Text variant="cardTitle" tone={tone}>
+              {formatSen(priceSen)}
+            </Text>
+            {kcalText && ` · ${kcalText}`}
+          </Text>
+        </View>
+        <View style={styles.imageArea}>
+          <DrinkImage
+            imageUrl={item.imageUrl}
+            tileColor={item.tileColor}
+            size={imageSize}
+            isGreyed={isSoldOut}
+          />
+          {isSoldOut && (
+            <View style={styles.soldOut}>
+              <Badge label={t('menu.soldOut')} tone="inverse" />
+            </View>
+          )}
+        </View>
+      </Card>
+      {!isSoldOut && <QuickAddButton item={item} style={styles.addButton} />}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { marginHorizontal: spacing.lg, marginBottom: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flex: 1, gap: 2, paddingLeft: 2 },
+  priceLine: { lineHeight: 22 },
+  imageArea: { alignItems: 'center', justifyContent: 'center' },
+  soldOut: { position: 'absolute', maxWidth: '100%' },
+  addButton: {
+    position: 'absolute',
+    right: 5,
+    bottom: 5,
+    borderWidth: 3,
+    borderColor: colors.surface,
+  },
+}));
