@@ -4,7 +4,8 @@ import type { NotificationEvent } from './types';
 export type NotificationTarget =
   | { target: 'order'; orderId: string }
   | { target: 'supportTicket'; ticketId: string }
-  | { target: 'giftCards' | 'vouchers' | 'notifications' };
+  | { target: 'giftCard'; giftCardId: string }
+  | { target: 'vouchers' | 'notifications' };
 
 /** The `data` of a push. FCM allows only string values. */
 export type PushData = NotificationTarget & { notificationId: string };
@@ -12,16 +13,17 @@ export type PushData = NotificationTarget & { notificationId: string };
 export function getNotificationTarget(event: NotificationEvent): NotificationTarget {
   if ('orderId' in event) return { target: 'order', orderId: event.orderId };
   if ('ticketId' in event) return { target: 'supportTicket', ticketId: event.ticketId };
-  if ('giftCardId' in event) return { target: 'giftCards' };
+  if ('giftCardId' in event) return { target: 'giftCard', giftCardId: event.giftCardId };
   if ('voucherId' in event) return { target: 'vouchers' };
   return { target: 'notifications' };
 }
 
 /** An unknown target, as a newer server may send, opens the notification list. */
 export function parseNotificationTarget(data: Record<string, unknown>): NotificationTarget {
-  const { target, orderId, ticketId } = data;
+  const { target, orderId, ticketId, giftCardId } = data;
   if (target === 'order' && typeof orderId === 'string') return { target, orderId };
   if (target === 'supportTicket' && typeof ticketId === 'string') return { target, ticketId };
-  if (target === 'giftCards' || target === 'vouchers') return { target };
+  if (target === 'giftCard' && typeof giftCardId === 'string') return { target, giftCardId };
+  if (target === 'vouchers') return { target };
   return { target: 'notifications' };
 }

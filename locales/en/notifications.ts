@@ -1,12 +1,9 @@
 export const notifications = {
   title: 'Notifications',
-  bell: 'Notifications',
-  bellUnread: 'Notifications, unread',
+  unreadTitle: 'Notifications, unread',
   unread: 'New',
-  view: 'View',
   emptyTitle: 'Nothing new yet',
   emptyBody: 'Order updates, gifts and offers will appear here.',
-  emptyAction: 'Browse the menu',
   guestTitle: 'Stay in the loop',
   guestBody: 'Sign in to see your order updates, gifts and offers.',
   permissionOffTitle: 'Notifications are off',
@@ -50,7 +47,7 @@ export const notifications = {
     },
     giftIssued: {
       title: 'Your gift card is ready',
-      body: 'We received your payment for the {{amountSen, moneyCompact}} gift card.',
+      body: 'Share the code of your {{amountSen, moneyCompact}} gift card with your friend.',
     },
     birthdayVoucher: {
       title: 'Happy birthday!',

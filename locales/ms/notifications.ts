@@ -2,13 +2,10 @@ import type { notifications as english } from '@/locales/en/notifications';
 
 export const notifications: typeof english = {
   title: 'Pemberitahuan',
-  bell: 'Pemberitahuan',
-  bellUnread: 'Pemberitahuan, belum dibaca',
+  unreadTitle: 'Pemberitahuan, belum dibaca',
   unread: 'Baharu',
-  view: 'Lihat',
   emptyTitle: 'Belum ada yang baharu',
   emptyBody: 'Status pesanan, hadiah dan tawaran akan muncul di sini.',
-  emptyAction: 'Lihat menu',
   guestTitle: 'Jangan ketinggalan',
   guestBody: 'Log masuk untuk melihat status pesanan, hadiah dan tawaran anda.',
   permissionOffTitle: 'Pemberitahuan dimatikan',
@@ -52,7 +49,7 @@ export const notifications: typeof english = {
     },
     giftIssued: {
       title: 'Kad hadiah anda sudah sedia',
-      body: 'Kami telah menerima bayaran untuk kad hadiah {{amountSen, moneyCompact}} anda.',
+      body: 'Kongsi kod kad hadiah {{amountSen, moneyCompact}} ini dengan rakan anda.',
     },
     birthdayVoucher: {
       title: 'Selamat hari lahir!',

@@ -16,10 +16,10 @@ function getTicketUpdate(ticket: SupportTicket, now: Date) {
   const replyCount = countReplies(messages);
   const needsReply = ticket.status !== 'closed' && messages.at(-1)?.from === 'member';
 
-  const hasNewReply = typedReplies.length > 0 || replyCount > (ticket.notifiedReplyCount ?? 0);
-  const isCurrent =
-    replyCount === (ticket.notifiedReplyCount ?? 0) && needsReply === ticket.needsReply;
-  if (isCurrent && !hasNewReply) return undefined;
+  const { notifiedReplyCount = 0 } = ticket;
+  const hasNewReply = typedReplies.length > 0 || replyCount > notifiedReplyCount;
+  const isCurrent = replyCount === notifiedReplyCount && needsReply === ticket.needsReply;
+  if (isCurrent && ticket.updatedAt && !hasNewReply) return undefined;
 
   const updatedAt = hasNewReply ? now : (ticket.updatedAt ?? now);
   const fields = { messages, reply: '', needsReply, notifiedReplyCount: replyCount, updatedAt };
