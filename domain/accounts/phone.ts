@@ -1,8 +1,13 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 
+export const COUNTRY_CALLING_CODE = '+60';
+
+// A number copied from a contact card arrives wrapped in invisible text direction marks.
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
 /** Returns the E.164 form of a Malaysian mobile number, or null for any other input. */
 export function parseMobileNumber(input: string): string | null {
-  const phoneNumber = parsePhoneNumberFromString(input.trim(), {
+  const phoneNumber = parsePhoneNumberFromString(input.replace(DIRECTION_MARKS, '').trim(), {
     defaultCountry: 'MY',
     extract: false,
   });

@@ -1,1 +1,60 @@
-export const accounts = {};
+export const accounts = {
+  // Malaysian carriers require "RM0" and the brand first, at most 153 characters, and no URL.
+  sms: 'RM0 Petik: Your code is {{code}}. It expires in {{minuteCount}} minutes. Never share it.',
+  offline: 'Connect to the internet to continue.',
+  providers: { apple: 'Apple', google: 'Google' },
+  signIn: {
+    title: 'Sign in to order',
+    message: 'New here? The same steps create your account.',
+    cartMessage: 'Your cart is saved. Earn a point for every RM1.',
+    or: 'or',
+    continueWith: 'Continue with {{provider}}',
+    consent: 'By continuing you accept our',
+    inProgress: 'Signing you in…',
+  },
+  phone: {
+    label: 'Mobile number',
+    placeholder: 'Your mobile number',
+    sendCode: 'Send code',
+  },
+  code: {
+    title: 'Enter your code',
+    message: 'We texted a six-digit code to {{phone}}.',
+    label: 'Six-digit code',
+    checking: 'Checking your code…',
+    resendIn: 'No text? Get a new code in {{secondCount}}s',
+    resend: 'Send a new code',
+    resent: 'We’ve sent you a new code.',
+    changeNumber: 'Change number',
+  },
+  signUp: {
+    title: 'Welcome to Petik',
+    message: 'One last step, and you’re ready to order.',
+    referralLabel: 'Referral code (optional)',
+    referralHint:
+      'You and your friend each get {{amountSen, moneyCompact}} off after you collect your first order.',
+    submit: 'Create account',
+    exitTitle: 'Stop signing up?',
+    exitMessage: 'Your details won’t be saved, and you’ll need to sign in again to order.',
+    exit: 'Stop signing up',
+    stay: 'Keep going',
+  },
+  name: {
+    label: 'Your name',
+    hint: 'Our staff see this when you pick up.',
+    error: 'Enter your name, up to {{maxLength}} characters.',
+  },
+  birthday: {
+    label: 'Birthday',
+    optionalLabel: 'Birthday (optional)',
+    placeholder: 'Choose a date',
+    remove: 'Remove birthday',
+    treatHint: 'Get a free drink on your birthday.',
+    editHint: 'You can change this once every 12 months.',
+  },
+  linkPhone: {
+    title: 'Add your number',
+    message: 'Sign in by text message, and get the gift cards that friends send to your number.',
+    linked: 'Your number is verified.',
+  },
+};

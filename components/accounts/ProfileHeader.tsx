@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BrandHeader } from '@/components/common/BrandHeader';
+import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { Text } from '@/components/common/Text';
+import { radius, spacing } from '@/constants/theme';
+import { getInitials } from '@/domain/accounts/name';
+import { formatMobileNumber } from '@/domain/accounts/phone';
+import type { Member } from '@/domain/accounts/types';
+import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+
+const AVATAR_SIZE = 64;
+
+export function ProfileHeader({ member }: { member: Member | undefined }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  function getSubtitle(): string {
+    if (!member) return t('profile.guest.subtitle');
+    if (member.phone) return formatMobileNumber(member.phone);
+    return t('profile.memberSince', { createdAt: member.createdAt });
+  }
+
+  return (
+    <BrandHeader gradient="brand">
+      <View style={styles.row}>
+        <View aria-hidden style={styles.avatar}>
+          {member ? (
+            <Text variant="title" tone="link" allowFontScaling={false}>
+              {getInitials(member.name)}
+            </Text>
+          ) : (
+            <Icon name="person" size={30} tone="link" />
+          )}
+        </View>
+        <View style={styles.identity}>
+          <Text role="heading" variant="title" tone="onPrimary" numberOfLines={2}>
+            {member?.name ?? t('profile.guest.title')}
+          </Text>
+          <Text tone="onPrimary">{getSubtitle()}</Text>
+        </View>
+        {member && (
+          <IconButton
+            icon="create-outline"
+            variant="overlay"
+            label={t('profile.edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        )}
+      </View>
+    </BrandHeader>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  avatar: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.onPrimary,
+    backgroundColor: colors.tint,
+  },
+  identity: { flex: 1 },
+}));

@@ -1,0 +1,4 @@
+/** Returns the `code` of a Firebase or nodemailer error. */
+export function getErrorCode(error: unknown): unknown {
+  return typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
+}
