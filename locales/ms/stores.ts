@@ -1,3 +1,47 @@
 import type { stores as english } from '@/locales/en/stores';
 
-export const stores: typeof english = {};
+export const stores: typeof english = {
+  nearestTitle: 'Paling dekat dengan anda',
+  allTitle: 'Kedai kami',
+  searchPlaceholder: 'Cari mengikut negeri',
+  distance: '{{distanceKm}} km',
+  orderHere: 'Pesan di sini',
+  orderAt: 'Pesan di sini: {{name}}',
+  showOnMap: 'Tunjukkan {{name}} pada peta',
+  pin: 'Pin peta: {{name}}',
+  recenter: 'Tunjukkan lokasi saya',
+  expandList: 'Besarkan senarai',
+  collapseList: 'Tunjukkan peta',
+  states: { open: 'Buka', closesSoon: 'Hampir tutup', closed: 'Tutup' },
+  hours: '{{opensAt, time}} – {{closesAt, time}}',
+  allDay: '24 jam',
+  closedToday: 'Tutup sepanjang hari',
+  opensToday: 'Buka {{opensAt, time}}',
+  opensLater: 'Buka {{opensAt, weekday}} {{opensAt, time}}',
+  pausedUntil: 'Sibuk. Pesanan disambung pada {{pausedUntil, time}}',
+  outdatedHours: 'Memaparkan kedai yang disimpan. Waktu operasi mungkin telah berubah.',
+  locating: 'Mencari kedai berhampiran…',
+  location: {
+    denied: 'Benarkan lokasi untuk melihat kedai terdekat dahulu.',
+    deniedAction: 'Buka Tetapan',
+    switchedOff: 'Penggunaan lokasi dimatikan untuk akaun anda.',
+    switchedOffAction: 'Tukar di Profil',
+    unavailable: 'Lokasi anda tidak ditemui. Pastikan lokasi dihidupkan.',
+  },
+  noMatchTitle: 'Belum ada kedai di sana',
+  noMatchMessage: 'Cuba negeri lain, seperti Selangor, Pulau Pinang atau Johor.',
+  noMatchAction: 'Tunjukkan semua kedai',
+  emptyTitle: 'Tiada kedai untuk dipaparkan',
+  emptyMessage: 'Sila semak semula sebentar lagi.',
+  unavailableTitle: 'Habis di {{name}}',
+  unavailableMessage:
+    'Kedai ini tidak dapat menyediakan {{items}} sekarang. Item lain kekal dalam troli anda.',
+  unavailableConfirm: 'Buang dan tukar kedai',
+  unavailableCancel: 'Kekalkan troli saya',
+  blocked: {
+    closed: '{{name}} tutup.',
+    closedUntil: '{{name}} tutup. {{opening}}.',
+    closing: '{{name}} tutup pada {{closesAt, time}}, tidak sempat menyiapkan pesanan anda.',
+    paused: '{{name}} sangat sibuk. Pesanan disambung pada {{pausedUntil, time}}.',
+  },
+};

@@ -1,0 +1,46 @@
+import { useMemo, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/common/useIsOffline';
+import { useStaffStoreId } from '@/hooks/common/useSession';
+import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+import { useAnnounceOnChange } from '@/hooks/theme/useAnnounceOnChange';
+
+import { Notice } from './Notice';
+
+/** While offline, shows the banner above `children` and takes over their top inset. */
+export function OfflineBannerLayout({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const isStaff = useStaffStoreId() !== undefined;
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(
+    () => (isOffline ? { ...insets, top: 0 } : insets),
+    [insets, isOffline],
+  );
+  useAnnounceOnChange(isOffline ? t('common.offlineTitle') : undefined);
+
+  return (
+    <View style={styles.layout}>
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title={t('common.offlineTitle')}
+          message={isStaff ? undefined : t('navigation.offlineMessage')}
+          style={[styles.banner, { marginTop: insets.top + spacing.sm }]}
+        />
+      )}
+      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layout: { flex: 1, backgroundColor: colors.background },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+}));

@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+
+import type { MenuItemsById } from '@/domain/menu/types';
+import { estimateWaitMinutes } from '@/domain/orders/pickupTime';
+import type { StoreQueue } from '@/domain/orders/types';
+import type { Store } from '@/domain/stores/types';
+import { MENU_SOURCE, STORES_SOURCE } from '@/services/catalogSources';
+
+import { usePreferencesStore } from './useAppStores';
+import { useLiveDocument, useLiveQuery } from './useLiveData';
+
+/** Every valid menu item, including those out of season. */
+export function useMenuQuery() {
+  return useLiveQuery(MENU_SOURCE);
+}
+
+/** Undefined until the menu has loaded. */
+export function useMenuItemsById(): MenuItemsById | undefined {
+  const { data: items } = useMenuQuery();
+  return useMemo(() => items && new Map(items.map((item) => [item.id, item])), [items]);
+}
+
+export function useStoresQuery() {
+  return useLiveQuery(STORES_SOURCE);
+}
+
+export function useStoreById(storeId: string | undefined): Store | undefined {
+  const { data: stores } = useStoresQuery();
+  return useMemo(() => stores?.find(({ id }) => id === storeId), [stores, storeId]);
+}
+
+/** Undefined until the user has chosen a store: a default could send an order to the wrong one. */
+export function useSelectedStore(): Store | undefined {
+  return useStoreById(usePreferencesStore((state) => state.selectedStoreId));
+}
+
+/** How long an order placed now would take at `store`, live. */
+export function useWaitMinutes(store: Store | undefined): number | undefined {
+  const { data: queue } = useLiveDocument<StoreQueue>(
+    store && { path: `storeQueues/${store.id}`, isPublic: true },
+  );
+  return store && estimateWaitMinutes(store.prepMinutes, queue?.orderCount ?? 0);
+}

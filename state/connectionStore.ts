@@ -1,0 +1,32 @@
+import { createStore } from 'zustand';
+
+import { SECOND_MS } from '@/domain/common/time';
+
+/** A reconnection, as on returning to the foreground, is not an outage. */
+const OUTAGE_GRACE_MS = 2 * SECOND_MS;
+
+export interface ConnectionState {
+  hasNetwork: boolean;
+  isBackendReachable: boolean;
+  reportReachability(sourceKey: string, isReachable: boolean): void;
+}
+
+export function createConnectionStore() {
+  const unreachableKeys = new Set<string>();
+  let graceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<ConnectionState>()((set) => ({
+    hasNetwork: true,
+    isBackendReachable: true,
+    reportReachability(sourceKey, isReachable) {
+      if (!isReachable) {
+        unreachableKeys.add(sourceKey);
+        graceTimer ??= setTimeout(() => set({ isBackendReachable: false }), OUTAGE_GRACE_MS);
+      } else if (unreachableKeys.delete(sourceKey) && unreachableKeys.size === 0) {
+        clearTimeout(graceTimer);
+        graceTimer = undefined;
+        set({ isBackendReachable: true });
+      }
+    },
+  }));
+}

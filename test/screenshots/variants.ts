@@ -1,0 +1,71 @@
+import type { Page } from 'playwright-core';
+
+import { PHONE_VIEWPORT } from '@/test/support/browser/phone';
+
+const DEFAULT_SETTINGS = {
+  viewport: PHONE_VIEWPORT,
+  insets: { top: 47, bottom: 34 },
+  colorScheme: 'light' as 'light' | 'dark',
+  locale: 'en-MY',
+  textScale: 1,
+};
+
+export const VARIANTS = {
+  light: DEFAULT_SETTINGS,
+  dark: { ...DEFAULT_SETTINGS, colorScheme: 'dark' as const },
+  malay: { ...DEFAULT_SETTINGS, locale: 'ms-MY' },
+  small: {
+    ...DEFAULT_SETTINGS,
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+  },
+  tablet: {
+    ...DEFAULT_SETTINGS,
+    viewport: { width: 1180, height: 820 },
+    insets: { top: 24, bottom: 20 },
+  },
+  largeText: { ...DEFAULT_SETTINGS, textScale: 2 },
+};
+
+export type VariantName = keyof typeof VARIANTS;
+
+/** Runs in the page. A browser has no system text size, so this scales each piece of text. */
+function scaleText(scale: number) {
+  document.getElementById('text-scale')?.remove();
+  if (scale === 1) return;
+  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
+    .filter((element) => !element.closest('[role="tablist"]:last-child'))
+    .map((element, index) => {
+      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+      element.dataset.textIndex = String(index);
+      if (fontFamily.includes('ionicons')) return '';
+      const scaledLineHeight =
+        lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * scale}px`;
+      return `[data-text-index="${index}"] { font-size: ${parseFloat(fontSize) * scale}px !important; line-height: ${scaledLineHeight} !important }`;
+    });
+  document.head.append(
+    Object.assign(document.createElement('style'), {
+      id: 'text-scale',
+      textContent: rules.join('\n'),
+    }),
+  );
+}
+
+/** Runs in the page. */
+function setLocale(locale: string) {
+  Object.defineProperty(navigator, 'languages', { value: [locale], configurable: true });
+  dispatchEvent(new Event('languagechange'));
+}
+
+/** Returns the function that changes the phone's settings while the app keeps running. */
+export async function createVariantSwitch(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  return async function applyVariant(name: VariantName) {
+    const { viewport, insets, colorScheme, locale, textScale } = VARIANTS[name];
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(setLocale, locale);
+    await page.evaluate(scaleText, textScale);
+  };
+}
