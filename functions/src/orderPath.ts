@@ -10,4 +10,4 @@ export const ORDER_PATH_HTTPS_FUNCTIONS = [
   'collectOrder',
 ];
 
-export const ORDER_PATH_TRIGGERS = ['pushNotification'];
+export const ORDER_PATH_TRIGGERS = ['refreshStoreQueue', 'pushNotification'];
