@@ -1,6 +1,15 @@
+import { object, string } from 'yup';
+
 import { normalizeCode } from '@/domain/common/codes';
 
 export const MAX_VOUCHER_CODE_LENGTH = 40;
+
+export const voucherCodeSchema = object({
+  code: string()
+    .required('codeRequired')
+    .matches(/\S/, 'codeRequired')
+    .max(MAX_VOUCHER_CODE_LENGTH),
+}).noUnknown();
 
 const SEPARATORS = ['', '-', ' '];
 

@@ -1,25 +1,22 @@
-import { object, string } from 'yup';
-
 import { serializeVoucher } from '@/domain/loyalty/serializedVoucher';
-import { MAX_VOUCHER_CODE_LENGTH } from '@/domain/loyalty/voucherCodes';
+import { voucherCodeSchema } from '@/domain/loyalty/voucherCodes';
 import { requireMember } from '@/functions/src/common/access';
 import { defineCallable } from '@/functions/src/common/feature';
 
 import { requireVoucher } from './voucherLookup';
 import { assertVoucherUsable } from './voucherUsage';
 
-const requestSchema = object({
-  code: string().required().max(MAX_VOUCHER_CODE_LENGTH),
-}).noUnknown();
-
-export const lookUpVoucher = defineCallable(requestSchema, async (services, caller, { code }) => {
-  const { id: userId } = await requireMember(services, caller);
-  return services.firestore.runTransaction(
-    async (transaction) => {
-      const voucher = await requireVoucher(services, transaction, userId, code);
-      await assertVoucherUsable(services, transaction, { voucher, userId });
-      return { voucher: serializeVoucher(voucher) };
-    },
-    { readOnly: true },
-  );
-});
+export const lookUpVoucher = defineCallable(
+  voucherCodeSchema,
+  async (services, caller, { code }) => {
+    const { id: userId } = await requireMember(services, caller);
+    return services.firestore.runTransaction(
+      async (transaction) => {
+        const voucher = await requireVoucher(services, transaction, userId, code);
+        await assertVoucherUsable(services, transaction, { voucher, userId });
+        return { voucher: serializeVoucher(voucher) };
+      },
+      { readOnly: true },
+    );
+  },
+);

@@ -61,9 +61,7 @@ export async function findVoucherByCode(
     .sort((first, second) => first.createTime.toMillis() - second.createTime.toMillis());
 
   return keepValid(snapshots.map((snapshot) => parseVoucher(snapshot.data()))).find(
-    (voucher) =>
-      normalizeCode(voucher.code) === normalizedCode &&
-      (!voucher.userId || voucher.userId === userId),
+    (voucher) => voucher.code === normalizedCode && (!voucher.userId || voucher.userId === userId),
   );
 }
 

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ScreenProps } from '@/app/navigation/types';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Icon } from '@/components/common/Icon';
+import { ListSkeleton } from '@/components/common/ListSkeleton';
+import { QueryContent } from '@/components/common/QueryContent';
+import { Screen } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { Text } from '@/components/common/Text';
+import { LedgerEntryRow } from '@/components/loyalty/LedgerEntryRow';
+import { PagedCardList } from '@/components/loyalty/PagedCardList';
+import { spacing } from '@/constants/theme';
+import { formatBalance } from '@/domain/loyalty/balances';
+import type { LedgerAccount, LedgerEntry } from '@/domain/loyalty/types';
+import { useMember } from '@/hooks/common/useSession';
+import { useLedgerEntries } from '@/hooks/loyalty/useLedgerEntries';
+
+const ACCOUNTS: LedgerAccount[] = ['points', 'giftBalanceSen'];
+
+export function BalanceHistoryScreen({ navigation, route }: ScreenProps<'BalanceHistory'>) {
+  const { t } = useTranslation();
+  const [account, setAccount] = useState(route.params?.account ?? 'points');
+  const { query, loadMore, isLoadingMore } = useLedgerEntries(account);
+  const isPoints = account === 'points';
+
+  function renderEntries(entries: LedgerEntry[]) {
+    return entries.length > 0 ? (
+      <PagedCardList
+        key={account}
+        label={t('loyalty.history.title')}
+        data={entries}
+        renderItem={({ item }) => <LedgerEntryRow entry={item} />}
+        ListHeaderComponent={<CurrentBalance account={account} />}
+        onEndReached={loadMore}
+        isLoadingMore={isLoadingMore}
+      />
+    ) : (
+      <EmptyState
+        illustration={isPoints ? 'emptyCup' : 'giftBox'}
+        title={t(`loyalty.history.empty.${account}.title`)}
+        message={t(`loyalty.history.empty.${account}.message`)}
+        actionLabel={t(`loyalty.history.empty.${account}.action`)}
+        onActionPress={() =>
+          isPoints ? navigation.popTo('Tabs', { screen: 'Menu' }) : navigation.popTo('GiftCards')
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('loyalty.history.title')} body="fixed">
+      <View style={styles.section}>
+        <SegmentedControl
+          segments={ACCOUNTS.map((value) => ({
+            value,
+            label: t(`loyalty.history.accounts.${value}`),
+          }))}
+          value={account}
+          onChange={setAccount}
+        />
+      </View>
+      <QueryContent
+        query={query}
+        skeleton={
+          <View style={styles.section}>
+            <ListSkeleton />
+          </View>
+        }
+      >
+        {renderEntries}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function CurrentBalance({ account }: { account: LedgerAccount }) {
+  const { t } = useTranslation();
+  const balance = useMember()?.[account] ?? 0;
+  const isPoints = account === 'points';
+
+  return (
+    <View accessible style={styles.balance}>
+      <Text variant="secondary">{t('loyalty.history.currentBalance')}</Text>
+      <View style={styles.amount}>
+        <Icon name={isPoints ? 'star' : 'wallet'} size={28} tone={isPoints ? 'star' : 'link'} />
+        <Text variant="display" maxFontSizeMultiplier={1.2}>
+          {formatBalance(account, balance)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  balance: { alignItems: 'center', paddingVertical: spacing.lg },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { radius, spacing } from '@/constants/theme';
+import { useCodeSharing } from '@/hooks/loyalty/useCodeSharing';
+import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+
+const MAX_LARGE_CODE_LENGTH = 10;
+
+/** Shows a referral or gift card code with a button that copies it. */
+export function CodeCard({ label, code }: { label: string; code: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { copyCode } = useCodeSharing();
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.text}>
+        <Text variant="secondary">{label}</Text>
+        <Text
+          selectable
+          variant={code.length > MAX_LARGE_CODE_LENGTH ? 'cardTitle' : 'title'}
+          style={styles.code}
+        >
+          {code}
+        </Text>
+      </View>
+      <Button
+        label={t('loyalty.code.copy')}
+        aria-label={t('loyalty.code.copyLabel')}
+        icon="copy-outline"
+        variant="secondary"
+        isCompact
+        onPress={() => copyCode(code)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: 14,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  code: { letterSpacing: 0.5 },
+}));
