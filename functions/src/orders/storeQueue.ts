@@ -57,8 +57,9 @@ async function refreshStoreQueue(services: ServerServices, storeId: string): Pro
 
 /** The fields that decide an order's position. Estimates are not among them, or runs would loop. */
 function getQueueKey(order: Order | undefined): string | undefined {
-  if (!order || !UNMADE_STATUSES.includes(order.status)) return undefined;
-  return `${order.status}:${order.dueAt?.getTime()}`;
+  if (!order?.dueAt) return undefined;
+  const isUnmade = UNMADE_STATUSES.includes(order.status);
+  return isUnmade ? `${order.status}:${order.dueAt.getTime()}` : 'dequeued';
 }
 
 export async function refreshQueueOnChange(services: ServerServices, change: DocumentChange) {

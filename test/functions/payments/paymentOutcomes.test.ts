@@ -190,7 +190,7 @@ describe('a success after the order has failed', () => {
 });
 
 describe('a capture that differs from the payment', () => {
-  it.each([{ amount: 15 }, { currency: 'SGD' }])(
+  it.each<object>([{ amount: 15 }, { currency: 'SGD' }])(
     'with %j fails the order and is refunded',
     async (fields) => {
       const orderId = await server.placeOrder();
