@@ -1,3 +1,7 @@
 import type { ServerFeature } from '@/functions/src/common/feature';
 
-export const staffFeature: ServerFeature = {};
+import { pauseOrders, resumeOrders, setItemAvailability } from './storeControls';
+
+export const staffFeature: ServerFeature = {
+  callables: { setItemAvailability, pauseOrders, resumeOrders },
+};

@@ -1,0 +1,3 @@
+export interface SoundService {
+  playNewOrder(): void;
+}
