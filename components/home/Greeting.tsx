@@ -18,7 +18,7 @@ export function Greeting() {
   const greeting = t(`home.greetings.${getDayPeriod(useNow())}`);
 
   return (
-    <Text role="heading" variant="title" tone="onPrimary" numberOfLines={2}>
+    <Text role="heading" variant="title" tone="onPrimary" numberOfLines={3}>
       {member ? t('home.namedGreeting', { greeting, name: getFirstName(member.name) }) : greeting}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -27,11 +27,10 @@ export function CategoryTabs({ categories, selectedCategory, onSelect }: Categor
   const scrollRef = useRef<ScrollView>(null);
   const tabOffsets = useRef(new Map<string | undefined, number>());
 
-  function selectTab(category: string | undefined) {
-    const x = Math.max(0, (tabOffsets.current.get(category) ?? 0) - SELECTED_TAB_OFFSET);
+  useEffect(() => {
+    const x = Math.max(0, (tabOffsets.current.get(selectedCategory) ?? 0) - SELECTED_TAB_OFFSET);
     scrollRef.current?.scrollTo({ x, animated: !isReducedMotion });
-    onSelect(category);
-  }
+  }, [selectedCategory, isReducedMotion]);
 
   return (
     <View role="tablist" style={styles.bar}>
@@ -50,7 +49,7 @@ export function CategoryTabs({ categories, selectedCategory, onSelect }: Categor
               role="tab"
               aria-selected={isSelected}
               onLayout={({ nativeEvent }) => tabOffsets.current.set(category, nativeEvent.layout.x)}
-              onPress={() => selectTab(category)}
+              onPress={() => onSelect(category)}
               style={styles.tab}
             >
               <Text

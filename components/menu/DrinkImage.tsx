@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { ILLUSTRATIONS } from '@/constants/illustrations';
 import { radius } from '@/constants/theme';
-import { useAppTheme } from '@/hooks/theme/useAppTheme';
 import { useReducedMotion } from '@/hooks/theme/useReducedMotion';
 
 import { DrinkTile } from './DrinkTile';
@@ -26,7 +25,6 @@ export function DrinkImage({
   hasTile = true,
   isGreyed,
 }: DrinkImageProps) {
-  const { colors } = useAppTheme();
   const isReducedMotion = useReducedMotion();
   // A URL, not a flag: a recycled list row receives another item's image.
   const [failedUrl, setFailedUrl] = useState<string>();
@@ -37,7 +35,7 @@ export function DrinkImage({
       aria-hidden
       style={[styles.frame, { width: size, height: size }, isGreyed && styles.greyed]}
     >
-      {hasTile && <DrinkTile tileColor={isGreyed ? colors.skeleton : tileColor} />}
+      {hasTile && <DrinkTile tileColor={tileColor} isGreyed={isGreyed} />}
       <Image
         source={hasImage ? { uri: imageUrl } : ILLUSTRATIONS.fruitGroup}
         recyclingKey={imageUrl}

@@ -82,7 +82,7 @@ export function ItemCustomizer({ item, initialSelection, editedLine }: ItemCusto
           amount={amount}
           isDisabled={blockedReason !== undefined}
           onPress={saveLine}
-          style={styles.fill}
+          style={styles.button}
         />
       </View>
     </>
@@ -132,6 +132,13 @@ export function ItemCustomizer({ item, initialSelection, editedLine }: ItemCusto
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   fill: { flex: 1 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

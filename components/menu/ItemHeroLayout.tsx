@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
-import { radius, spacing } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
 import type { MenuItem } from '@/domain/menu/types';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useScrollFade } from '@/hooks/theme/useScrollFade';
@@ -31,13 +31,14 @@ export function ItemHeroLayout({ item, isGreyed, headerAction, children }: ItemH
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const imageSize = Math.min(MAX_IMAGE_SIZE, useWindowDimensions().height * IMAGE_HEIGHT_FRACTION);
-  const { onScroll, opacity } = useScrollFade(imageSize - 110, imageSize - 50);
+  const panelAtBarOffset = imageSize - MIN_TOUCH_SIZE - spacing.md;
+  const { onScroll, opacity } = useScrollFade(panelAtBarOffset - spacing.lg, panelAtBarOffset);
 
   return (
     <>
       <Animated.ScrollView onScroll={onScroll} scrollEventThrottle={16} bounces={false}>
         <View style={[styles.hero, { paddingTop: Math.max(top, spacing.md) }]}>
-          <DrinkTile tileColor={item.tileColor} isVivid />
+          <DrinkTile tileColor={item.tileColor} isVivid isGreyed={isGreyed} />
           <DrinkImage
             imageUrl={item.imageUrl}
             size={imageSize}

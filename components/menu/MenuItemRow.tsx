@@ -9,7 +9,12 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import { formatSen } from '@/domain/common/money';
 import { getCheapestSize, pickDietaryTags } from '@/domain/menu/browsing';
-import { MERCHANDISE_CATEGORY, type MenuItem } from '@/domain/menu/types';
+import {
+  DIETARY_TAGS,
+  MERCHANDISE_CATEGORY,
+  type DietaryTag,
+  type MenuItem,
+} from '@/domain/menu/types';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
@@ -22,6 +27,12 @@ interface MenuItemRowProps {
   isSoldOut: boolean;
 }
 
+/** Vegan implies dairy-free, so that badge gives way when all three would need a second line. */
+function listRowTags(item: MenuItem): DietaryTag[] {
+  const tags = pickDietaryTags(item.tags);
+  return tags.length === DIETARY_TAGS.length ? tags.filter((tag) => tag !== 'dairy-free') : tags;
+}
+
 export const MenuItemRow = memo(function MenuItemRow({ item, isSoldOut }: MenuItemRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -29,12 +40,12 @@ export const MenuItemRow = memo(function MenuItemRow({ item, isSoldOut }: MenuIt
   const imageSize = useIsNarrow() ? 88 : 108;
   const { priceSen, kcal } = getCheapestSize(item);
   const tone = isSoldOut ? 'secondaryText' : 'text';
-  const pricePrefix = item.sizes.length > 1 ? `${t('menu.from')} ` : '';
+  const pricePrefix = item.sizes.length > 1 ? t('menu.from') : '';
   const kcalText = item.category === MERCHANDISE_CATEGORY ? '' : t('menu.kcal', { kcal });
   const accessibleParts = [
     item.name,
     isSoldOut && t('menu.soldOut'),
-    pricePrefix + formatSen(priceSen),
+    `${pricePrefix} ${formatSen(priceSen)}`.trim(),
     kcalText,
     ...pickDietaryTags(item.tags).map((tag) => t(`menu.tags.${tag}`)),
   ];
@@ -55,14 +66,14 @@ export const MenuItemRow = memo(function MenuItemRow({ item, isSoldOut }: MenuIt
           <Text variant="secondary" numberOfLines={1}>
             {item.ingredients.join(', ') || item.description}
           </Text>
-          <DietaryBadges tags={item.tags} isMuted={isSoldOut} />
-          <Text variant="secondary" style={styles.priceLine}>
-            {pricePrefix}
+          <DietaryBadges tags={listRowTags(item)} isMuted={isSoldOut} />
+          <View style={styles.priceLine}>
+            {pricePrefix ? <Text variant="secondary">{pricePrefix}</Text> : null}
             <Text variant="cardTitle" tone={tone}>
               {formatSen(priceSen)}
             </Text>
-            {kcalText && ` · ${kcalText}`}
-          </Text>
+            {kcalText ? <Text variant="secondary">{`· ${kcalText}`}</Text> : null}
+          </View>
         </View>
         <View style={styles.imageArea}>
           <DrinkImage
@@ -87,8 +98,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { marginHorizontal: spacing.lg, marginBottom: 10 },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   details: { flex: 1, gap: 2, paddingLeft: 2 },
-  priceLine: { lineHeight: 22 },
-  imageArea: { alignItems: 'center', justifyContent: 'center' },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  imageArea: { alignSelf: 'flex-end', alignItems: 'center', justifyContent: 'center' },
   soldOut: { position: 'absolute', maxWidth: '100%' },
   addButton: {
     position: 'absolute',

@@ -19,9 +19,7 @@ function useStoreCaption(store: Store | undefined): string {
   if (!store) return t('menu.store.pickUpAt');
 
   const { blockedReason } = getOpeningStatus(store, now);
-  return blockedReason
-    ? t(`menu.store.${blockedReason}.caption`)
-    : t('menu.store.readyIn', { minutes });
+  return blockedReason ? t(`menu.store.${blockedReason}`) : t('menu.store.readyIn', { minutes });
 }
 
 /** The selected store and its live wait time, for a `BrandHeader`. Opens Stores. */

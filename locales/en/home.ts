@@ -2,7 +2,7 @@ export const home = {
   greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   namedGreeting: '{{greeting}}, {{name}}',
   inSeason: 'In season',
-  fromTheMenu: 'Made fresh for you',
+  everyday: 'Fresh every day',
   seeMenu: 'See menu',
   until: 'Until {{date, dayMonth}}',
   origin: 'From {{origin}}',

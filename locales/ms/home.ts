@@ -2,7 +2,7 @@ export const home = {
   greetings: { morning: 'Selamat pagi', afternoon: 'Selamat petang', evening: 'Selamat malam' },
   namedGreeting: '{{greeting}}, {{name}}',
   inSeason: 'Musim ini',
-  fromTheMenu: 'Segar untuk anda',
+  everyday: 'Segar setiap hari',
   seeMenu: 'Lihat menu',
   until: 'Hingga {{date, dayMonth}}',
   origin: 'Dari {{origin}}',

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CART_BAR_CLEARANCE, CartBar } from '@/components/cart/CartBar';
 import { BrandHeader } from '@/components/common/BrandHeader';
 import { Screen } from '@/components/common/Screen';
+import { EverydayDrinks } from '@/components/home/EverydayDrinks';
 import { FavouritesSection } from '@/components/home/FavouritesSection';
-import { FeaturedDrinks } from '@/components/home/FeaturedDrinks';
 import { Greeting } from '@/components/home/Greeting';
+import { SeasonalDrinks } from '@/components/home/SeasonalDrinks';
 import { ShortcutTiles } from '@/components/home/ShortcutTiles';
 import { PointsSummaryCard } from '@/components/loyalty/PointsSummaryCard';
 import { StoreSelector } from '@/components/menu/StoreSelector';
@@ -41,10 +42,11 @@ export function HomeScreen() {
           <PointsSummaryCard />
           <ActiveOrderCards />
           <StoreStatusNotice />
-          <FeaturedDrinks />
+          <SeasonalDrinks />
           <ReorderCard />
           <FavouritesSection />
           <ShortcutTiles />
+          <EverydayDrinks />
         </View>
       </Animated.ScrollView>
       <Animated.View style={[styles.statusBarFill, { height: top, opacity }]} />

@@ -11,7 +11,7 @@ import { isSeasonal, isSoldOut } from '@/domain/menu/availability';
 import { usePreferencesStore } from '@/hooks/common/useAppStores';
 import { useOfferedItems } from '@/hooks/menu/useOfferedItems';
 
-import { FEATURED_CARD_HEIGHT, FeaturedCard } from './FeaturedCard';
+import { SEASONAL_CARD_HEIGHT, SeasonalCard } from './SeasonalCard';
 
 const MAX_CARD_COUNT = 6;
 const MAX_CARD_WIDTH = 340;
@@ -19,8 +19,8 @@ const CARD_GAP = 10;
 /** The screen margin, plus room for the edge of the next card. */
 const CARD_INSET = 64;
 
-/** The seasonal specials or, between seasons, the first drinks on the menu. */
-export function FeaturedDrinks() {
+/** The seasonal specials. Also shows the menu's loading and error states on Home. */
+export function SeasonalDrinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { items, hasFailed, isOffline, retry } = useOfferedItems();
@@ -41,18 +41,17 @@ export function FeaturedDrinks() {
     return (
       <SkeletonGroup style={styles.skeleton}>
         <Skeleton width={120} height={22} />
-        <Skeleton height={FEATURED_CARD_HEIGHT} borderRadius={radius.banner} />
+        <Skeleton height={SEASONAL_CARD_HEIGHT} borderRadius={radius.banner} />
       </SkeletonGroup>
     );
   }
-  if (items.length === 0) return null;
+  const seasonalItems = items.filter(isSeasonal);
+  if (seasonalItems.length === 0) return null;
 
-  const hasSeasonalItems = items.some(isSeasonal);
-  const featuredItems = hasSeasonalItems ? items.filter(isSeasonal) : items;
   return (
     <>
       <SectionHeader
-        title={t(hasSeasonalItems ? 'home.inSeason' : 'home.fromTheMenu')}
+        title={t('home.inSeason')}
         actionLabel={t('home.seeMenu')}
         onActionPress={() => navigation.navigate('Tabs', { screen: 'Menu' })}
       />
@@ -64,8 +63,8 @@ export function FeaturedDrinks() {
         style={styles.carousel}
         contentContainerStyle={styles.cards}
       >
-        {featuredItems.slice(0, MAX_CARD_COUNT).map((item) => (
-          <FeaturedCard
+        {seasonalItems.slice(0, MAX_CARD_COUNT).map((item) => (
+          <SeasonalCard
             key={item.id}
             item={item}
             isSoldOut={isSoldOut(item, storeId)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
 import { ScalePressable } from '@/components/common/ScalePressable';
@@ -12,18 +12,20 @@ import { getCheapestSize } from '@/domain/menu/browsing';
 import type { MenuItem } from '@/domain/menu/types';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 
-export const FEATURED_CARD_HEIGHT = 172;
+export const SEASONAL_CARD_HEIGHT = 172;
 
-interface FeaturedCardProps {
+interface SeasonalCardProps {
   item: MenuItem;
   isSoldOut: boolean;
   width: number;
 }
 
-export function FeaturedCard({ item, isSoldOut, width }: FeaturedCardProps) {
+export function SeasonalCard({ item, isSoldOut, width }: SeasonalCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  // Larger text takes its room from the image.
+  const imageSize = Math.min(width / 2, SEASONAL_CARD_HEIGHT) / useWindowDimensions().fontScale;
   const { priceSen } = getCheapestSize(item);
 
   return (
@@ -31,7 +33,7 @@ export function FeaturedCard({ item, isSoldOut, width }: FeaturedCardProps) {
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       style={[styles.card, { width }]}
     >
-      <DrinkTile tileColor={item.tileColor} isVivid />
+      <DrinkTile tileColor={item.tileColor} isVivid isGreyed={isSoldOut} />
       <View style={styles.text}>
         {isSoldOut && <Badge label={t('menu.soldOut')} tone="inverse" />}
         {!isSoldOut && item.seasonalTo ? (
@@ -49,19 +51,14 @@ export function FeaturedCard({ item, isSoldOut, width }: FeaturedCardProps) {
           {t('home.priceFrom', { priceSen })}
         </Text>
       </View>
-      <DrinkImage
-        imageUrl={item.imageUrl}
-        size={Math.min(width * 0.5, FEATURED_CARD_HEIGHT)}
-        hasTile={false}
-        isGreyed={isSoldOut}
-      />
+      <DrinkImage imageUrl={item.imageUrl} size={imageSize} hasTile={false} isGreyed={isSoldOut} />
     </ScalePressable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
-    minHeight: FEATURED_CARD_HEIGHT,
+    minHeight: SEASONAL_CARD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.banner,
