@@ -1,1 +1,51 @@
-export const cart = {};
+export const cart = {
+  title: 'Checkout',
+  cartTitle: 'Your cart',
+  viewCart: 'View cart',
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} items',
+  emptyTitle: 'Your cart is empty',
+  emptyMessage: 'Pick something fresh and we’ll have it ready when you arrive.',
+  editLine: 'Edit {{name}}',
+  unknownItem: 'Unavailable drink',
+  addMore: 'Add more drinks',
+  store: {
+    chooseHint: 'Where will you pick up?',
+    notUsual: 'This isn’t your usual store',
+    switchTo: 'Switch to {{name}}',
+  },
+  pickup: {
+    title: 'Pickup time',
+    now: 'Pick up now',
+    readyIn: 'Ready in about {{minutes}} min',
+    schedule: 'Schedule',
+    today: 'Pick up at {{at, time}}',
+    tomorrow: 'Pick up tomorrow at {{at, time}}',
+    madeFresh: 'Made fresh just before you arrive',
+    laterToday: 'Later today',
+    nextDay: 'Tomorrow',
+    noSlots: 'There are no later times before the store closes.',
+  },
+  totals: {
+    subtotal: 'Subtotal',
+    voucher: 'Voucher',
+    reward: 'Reward',
+    giftBalance: 'Gift balance',
+    toPay: 'To pay',
+    pointsToEarn_one: 'Earn {{count}} point on pickup',
+    pointsToEarn_other: 'Earn {{count}} points on pickup',
+    minimumCharge:
+      'The smallest payment is {{minimumSen, money}}, so the rest of your gift balance is kept for next time.',
+  },
+  blocked: {
+    offline: 'You’re offline. Reconnect to place your order.',
+    noStore: 'Choose a store to place your order.',
+    unavailableLines: 'Remove or edit the unavailable drinks to continue.',
+  },
+  signInHint: 'Sign in to pay. Your cart stays as it is.',
+  checkout: 'Checkout',
+  placeOrder: 'Place order',
+  unconfirmed:
+    'We couldn’t confirm your order. It’s safe to try again: you won’t be charged twice.',
+  pendingTitle: 'This order is waiting for payment',
+};

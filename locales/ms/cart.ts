@@ -1,3 +1,52 @@
 import type { cart as english } from '@/locales/en/cart';
 
-export const cart: typeof english = {};
+export const cart: typeof english = {
+  title: 'Semak dan bayar',
+  cartTitle: 'Troli anda',
+  viewCart: 'Lihat troli',
+  itemCount_one: '{{count}} item',
+  itemCount_other: '{{count}} item',
+  emptyTitle: 'Troli anda kosong',
+  emptyMessage: 'Pilih sesuatu yang segar dan kami siapkan sebelum anda tiba.',
+  editLine: 'Ubah {{name}}',
+  unknownItem: 'Minuman tidak tersedia',
+  addMore: 'Tambah minuman lagi',
+  store: {
+    chooseHint: 'Di mana anda mahu ambil?',
+    notUsual: 'Ini bukan kedai biasa anda',
+    switchTo: 'Tukar ke {{name}}',
+  },
+  pickup: {
+    title: 'Masa ambil',
+    now: 'Ambil sekarang',
+    readyIn: 'Siap dalam kira-kira {{minutes}} min',
+    schedule: 'Jadualkan',
+    today: 'Ambil pada {{at, time}}',
+    tomorrow: 'Ambil esok, {{at, time}}',
+    madeFresh: 'Dibuat segar sebelum anda tiba',
+    laterToday: 'Hari ini',
+    nextDay: 'Esok',
+    noSlots: 'Tiada lagi masa lain sebelum kedai tutup.',
+  },
+  totals: {
+    subtotal: 'Subjumlah',
+    voucher: 'Baucar',
+    reward: 'Ganjaran',
+    giftBalance: 'Baki hadiah',
+    toPay: 'Perlu dibayar',
+    pointsToEarn_one: 'Dapat {{count}} mata selepas ambil',
+    pointsToEarn_other: 'Dapat {{count}} mata selepas ambil',
+    minimumCharge:
+      'Bayaran minimum ialah {{minimumSen, money}}, jadi lebihan baki hadiah anda disimpan untuk lain kali.',
+  },
+  blocked: {
+    offline: 'Anda di luar talian. Sambung semula untuk membuat pesanan.',
+    noStore: 'Pilih kedai untuk membuat pesanan.',
+    unavailableLines: 'Buang atau ubah minuman yang tidak tersedia untuk meneruskan.',
+  },
+  signInHint: 'Log masuk untuk membayar. Troli anda kekal.',
+  checkout: 'Teruskan ke bayaran',
+  placeOrder: 'Buat pesanan',
+  unconfirmed: 'Pesanan anda belum dapat disahkan. Sila cuba lagi: anda tidak akan dicaj dua kali.',
+  pendingTitle: 'Pesanan ini menunggu bayaran',
+};
