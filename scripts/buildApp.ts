@@ -19,7 +19,8 @@ function readJson<T>(filePath: string): T {
 function exportBundles(): void {
   // The Hermes compiler has no Linux build for Arm.
   const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
-  const options = ['--output-dir', OUTPUT_DIRECTORY, '--source-maps'];
+  // Metro's cache can hold the EXPO_PUBLIC_ values of an earlier build, hence --clear.
+  const options = ['--output-dir', OUTPUT_DIRECTORY, '--source-maps', '--clear'];
   execFileSync('expo', ['export', ...options, ...(canCompileBytecode ? [] : ['--no-bytecode'])], {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -1,42 +1,27 @@
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 
-import { build, type Metafile } from 'esbuild';
+import { build } from 'esbuild';
 
 import rootManifest from '@/package.json';
 
 import { assertProductionOnly } from './bundleCheck';
-import { getFunctionsBuildOptions } from './functionsBuildOptions';
+import { EXTERNAL_PACKAGES, getFunctionsBuildOptions } from './functionsBuildOptions';
 import { runMain } from './runMain';
 
 const OUTPUT_DIRECTORY = 'dist/functions';
 const BUNDLE_PATH = `${OUTPUT_DIRECTORY}/index.js`;
 
-/** The root dependencies that the bundle imports. */
-function getDependencies({ outputs }: Metafile): Record<string, string> {
-  const importPaths = Object.values(outputs).flatMap(({ imports }) =>
-    imports.map(({ path }) => path),
-  );
-  const dependencies = Object.entries(rootManifest.dependencies);
-  return Object.fromEntries(
-    importPaths
-      .filter((importPath) => !importPath.startsWith('node:'))
-      .map((importPath) => {
-        const dependency = dependencies.find(([name]) => `${importPath}/`.startsWith(`${name}/`));
-        if (!dependency)
-          throw new Error(`${importPath} is not in the dependencies of package.json`);
-        return dependency;
-      }),
-  );
-}
-
-function writeManifest(dependencies: Record<string, string>): void {
+function writeManifest(): void {
   const manifest = {
     name: 'petik-functions',
     version: rootManifest.version,
     private: true,
     main: 'index.js',
-    dependencies,
+    dependencies: Object.fromEntries(
+      EXTERNAL_PACKAGES.map((name) => [name, rootManifest.dependencies[name]]),
+    ),
+    allowScripts: rootManifest.allowScripts,
   };
   writeFileSync(`${OUTPUT_DIRECTORY}/package.json`, JSON.stringify(manifest, null, 2));
 
@@ -59,6 +44,6 @@ runMain(async () => {
     contents: readFileSync(BUNDLE_PATH),
     modulePaths: Object.keys(metafile.inputs),
   });
-  writeManifest(getDependencies(metafile));
+  writeManifest();
   console.log(`Built ${OUTPUT_DIRECTORY}`);
 });

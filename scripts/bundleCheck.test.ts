@@ -1,3 +1,6 @@
+import { FAKE_CREDENTIALS } from '@/dev/airwallex/config';
+import { DEV_PROJECT_ID } from '@/dev/common/addresses';
+import { UNREDEEMED_GIFT_CODE } from '@/dev/seed/loyalty';
 import { TEST_LOGINS } from '@/dev/seed/testLogins';
 
 import { assertProductionOnly } from './bundleCheck';
@@ -18,8 +21,12 @@ test.each(['/dev/app/fakes/push.ts', 'test/support/waitUntil.ts'])(
   },
 );
 
-test('rejects a test login that was copied into a production module', () => {
-  const { phone } = TEST_LOGINS.member;
-
-  expect(checkBundle(`const phone = "${phone}";`, ['/index.ts'])).toThrow(phone);
+test.each([
+  DEV_PROJECT_ID,
+  FAKE_CREDENTIALS.apiKey,
+  FAKE_CREDENTIALS.webhookSecret,
+  UNREDEEMED_GIFT_CODE,
+  ...Object.values(TEST_LOGINS).map(({ phone }) => phone),
+])('rejects the value %s in a production module', (value) => {
+  expect(checkBundle(`const value = "${value}";`, ['/index.ts'])).toThrow(value);
 });

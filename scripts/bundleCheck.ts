@@ -1,18 +1,20 @@
-import { FAKE_CREDENTIALS } from '@/dev/airwallex/config';
-import { DEV_PROJECT_ID } from '@/dev/common/addresses';
-import { UNREDEEMED_GIFT_CODE } from '@/dev/seed/loyalty';
-import { STORES } from '@/dev/seed/stores';
-import { TEST_LOGINS } from '@/dev/seed/testLogins';
-
 const DEVELOPMENT_MODULE_PATTERN = /^\/?(dev|test)\//;
 
-/** Catches development data that was copied into a production module. */
+/**
+ * Catches development data that was copied into a production module. The values are repeated here
+ * so that a release builds without dev/; the tests compare them with their sources.
+ */
 const DEVELOPMENT_VALUES = [
-  DEV_PROJECT_ID,
-  UNREDEEMED_GIFT_CODE,
-  ...Object.values(FAKE_CREDENTIALS),
-  ...Object.values(TEST_LOGINS).flatMap(({ id, phone }) => [id, phone]),
-  ...STORES.map(({ address }) => address),
+  'demo-petik',
+  'fake-api-key',
+  'fake-webhook-secret',
+  'JUSSEGAR23456789',
+  'cameron-greens',
+  '+60123456789',
+  '+60162345678',
+  '+60173456789',
+  '+60198765432',
+  '+60137654321',
 ];
 
 interface Bundle {

@@ -1,6 +1,17 @@
 import type { BuildOptions } from 'esbuild';
 
-/** Inlines the project's own modules, and leaves packages to be loaded from node_modules. */
+/**
+ * Loaded from node_modules: the Firebase SDKs, which the runtime shares with the bundle, and the
+ * packages that are imported on use. The others are inlined, which shortens a cold start.
+ */
+export const EXTERNAL_PACKAGES = [
+  'firebase-admin',
+  'firebase-functions',
+  '@parse/node-apn',
+  'jose',
+  'nodemailer',
+] as const;
+
 export function getFunctionsBuildOptions(entryPath: string, outputPath: string) {
   return {
     entryPoints: [entryPath],
@@ -9,7 +20,7 @@ export function getFunctionsBuildOptions(entryPath: string, outputPath: string) 
     platform: 'node',
     format: 'cjs',
     target: 'node20',
-    packages: 'external',
+    external: [...EXTERNAL_PACKAGES],
     logLevel: 'warning',
   } satisfies BuildOptions;
 }

@@ -36,7 +36,9 @@ runMain(async () => {
   await assertPortsFree({ metro: PORTS.metro });
   Object.assign(process.env, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
 
-  return runWithBackend(`expo start dev --port ${PORTS.metro} ${isLan ? '--lan' : '--localhost'}`, {
+  // `exec` replaces the shell, which would not pass a signal on to Metro.
+  const command = `exec expo start dev --port ${PORTS.metro} ${isLan ? '--lan' : '--localhost'}`;
+  return runWithBackend(command, {
     publicHost,
     shouldWatch: true,
     async onReady() {
