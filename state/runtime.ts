@@ -52,8 +52,9 @@ export async function restoreRuntime({ stores, queryPersistence }: Runtime): Pro
 }
 
 export function clearMemberData({ stores, queryClient }: Runtime): void {
+  // Someone who abandons sign-up keeps the cart that they filled as a guest.
+  if (stores.session.getState().member) stores.cart.getState().clear();
   stores.session.setState({}, true);
-  stores.cart.getState().clear();
   stores.checkout.setState(stores.checkout.getInitialState(), true);
   stores.giftPurchase.setState(stores.giftPurchase.getInitialState(), true);
   queryClient.removeQueries({ predicate: ({ meta }) => !meta?.isPublic });

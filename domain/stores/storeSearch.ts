@@ -25,7 +25,7 @@ function matchesSearch(store: Store, search: string): boolean {
   );
   return (
     state.includes(search) ||
-    normalizeText(store.name).includes(search) ||
+    ` ${store.name.toLowerCase()}`.includes(` ${search}`) ||
     (otherNames?.some((name) => name.startsWith(search)) ?? false)
   );
 }

@@ -62,9 +62,11 @@ export async function createVariantSwitch(page: Page) {
   const session = await page.context().newCDPSession(page);
   return async function applyVariant(name: VariantName) {
     const { viewport, insets, colorScheme, locale, textScale } = VARIANTS[name];
+    await page.emulateMedia({ colorScheme });
+    // react-native-web misses the change if a resize renders the app in the same frame.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
     await page.evaluate(setLocale, locale);
     await page.evaluate(scaleText, textScale);
   };

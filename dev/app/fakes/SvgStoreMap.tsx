@@ -1,6 +1,6 @@
 import { useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G, Path, Polygon, Rect } from 'react-native-svg';
 
 import type { Coordinates } from '@/domain/stores/types';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
@@ -8,9 +8,41 @@ import { calculateBounds, MAP_PADDING } from '@/services/map/bounds';
 import type { StoreMapProps } from '@/services/map/types';
 
 const MARKER_BOX_SIZE = 56;
+const MIN_STREET_PIXELS_PER_DEGREE = 500;
+
+/** Rough coastlines of the peninsula and Borneo, as `lng,lat` pairs. */
+const COASTLINES = [
+  '98.6,12 98.3,8.1 99.6,7.2 100.3,6 100.4,5 100.7,3.9 101.3,2.9 102.2,2.2 103.5,1.3 104.3,1.4 103.5,2.8 103.4,4.8 102.3,6.2 100.6,7.2 99.9,9.2 99.2,9.5 100,12',
+  '109,-0.5 109,1.3 109.6,2 111,1.6 111.4,2.7 113,3.2 114,4.6 115.4,5.1 116.8,7 117.8,6.1 119.2,5.3 117.7,4.1 118.9,1 117.5,0 116.4,-3.5 114.6,-4.1 110.2,-2.9',
+  '95.3,5.6 97.6,5.2 100.3,2.3 103,0.9 104.4,-1 106,-3.1 105.7,-5.8 101.6,-3.2 98.6,1.8',
+].map((coastline) =>
+  coastline.split(' ').map((pair) => {
+    const [lng = 0, lat = 0] = pair.split(',').map(Number);
+    return { lat, lng };
+  }),
+);
+
+function CountryBackdrop({ project }: { project(point: Coordinates): { x: number; y: number } }) {
+  const { colors } = useAppTheme();
+  return (
+    <Svg width="100%" height="100%">
+      <Rect width="100%" height="100%" fill={colors.mapWater} />
+      {COASTLINES.map((coastline, index) => (
+        <Polygon
+          key={index}
+          fill={colors.mapLand}
+          points={coastline
+            .map(project)
+            .map(({ x, y }) => `${x},${y}`)
+            .join(' ')}
+        />
+      ))}
+    </Svg>
+  );
+}
 
 /** Decorative streets. Only the pins have real positions. */
-function Backdrop() {
+function StreetBackdrop() {
   const { colors } = useAppTheme();
   return (
     <Svg width="100%" height="100%" viewBox="0 0 390 350" preserveAspectRatio="xMidYMid slice">
@@ -80,7 +112,11 @@ export function SvgStoreMap({
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      <Backdrop />
+      {pixelsPerDegree < MIN_STREET_PIXELS_PER_DEGREE ? (
+        <CountryBackdrop project={project} />
+      ) : (
+        <StreetBackdrop />
+      )}
       {userPosition && <Marker {...project(userPosition)}>{props.renderUserPosition()}</Marker>}
       {visibleStores.map((store) => (
         <Marker key={store.id} {...project(store)} isRaised={store.id === selectedStoreId}>

@@ -5,6 +5,7 @@ import { configure } from '@testing-library/react-native';
 
 import { runCleanups } from '@/test/support/cleanups';
 
+globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 configure({ asyncUtilTimeout: 20_000 });
 
 let consoleError: jest.SpyInstance;
