@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
-import { STATUS_TONES, type StatusTone } from '@/components/common/statusTones';
-import { radius } from '@/constants/theme';
+import type { StatusTone } from '@/components/common/statusTones';
+import { radius, type ColorName } from '@/constants/theme';
 import { getOrderAge, type OrderAge } from '@/domain/staff/orderAge';
 import type { QueueEntry } from '@/domain/staff/queue';
 import { useNow } from '@/hooks/common/useNow';
 import { QUEUE_TICK_MS } from '@/hooks/staff/useQueueOrders';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
 
-const AGE_TONES: Record<OrderAge['level'], StatusTone> = {
-  scheduled: 'neutral',
-  onTime: 'success',
-  nearLimit: 'warning',
-  late: 'error',
+const AGE_COLORS: Record<OrderAge['level'], { badge: StatusTone; stripe: ColorName }> = {
+  scheduled: { badge: 'neutral', stripe: 'inputBorder' },
+  onTime: { badge: 'success', stripe: 'success' },
+  nearLimit: { badge: 'warning', stripe: 'star' },
+  late: { badge: 'error', stripe: 'error' },
 };
 
 export function OrderAgeBadge({ entry }: { entry: QueueEntry }) {
@@ -36,7 +36,7 @@ export function OrderAgeBadge({ entry }: { entry: QueueEntry }) {
   return (
     <Badge
       label={getLabel()}
-      tone={AGE_TONES[level]}
+      tone={AGE_COLORS[level].badge}
       icon={level === 'late' ? 'alert-circle' : undefined}
     />
   );
@@ -46,7 +46,7 @@ export function OrderAgeBadge({ entry }: { entry: QueueEntry }) {
 export function OrderAgeStripe({ entry }: { entry: QueueEntry }) {
   const { colors } = useAppTheme();
   const { level } = getOrderAge(entry, useNow(QUEUE_TICK_MS));
-  const backgroundColor = colors[STATUS_TONES[AGE_TONES[level]].content];
+  const backgroundColor = colors[AGE_COLORS[level].stripe];
   return (
     <View style={[StyleSheet.absoluteFill, styles.clip]}>
       <View style={[styles.stripe, { backgroundColor }]} />

@@ -6,12 +6,15 @@ import { spacing } from '@/constants/theme';
 import { listCustomizations } from '@/domain/cart/linePricing';
 import type { OrderLine } from '@/domain/orders/types';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function OrderLineList({ lines }: { lines: OrderLine[] }) {
   const { t } = useTranslation();
   return (
     <View style={styles.list}>
       {lines.map((line, index) => {
-        const { qty, name, sizeLabel } = line;
+        const { qty, name } = line;
+        const sizeLabel = line.sizeLabel.replaceAll(' ', NO_BREAK_SPACE);
         const customizations = listCustomizations(line).join(' · ');
         return (
           <View key={index}>

@@ -11,7 +11,9 @@ import { playHaptic } from '@/services/haptics';
 import { showToast } from '@/state/toastStore';
 
 /** A tap moves the next card under the finger, so its column ignores taps for this long. */
-export const DOUBLE_TAP_MS = 500;
+const DOUBLE_TAP_MS = 500;
+/** Bounds the memory of a queue that stays open for days. Older taps have long been answered. */
+const RETAINED_TAP_COUNT = 100;
 
 function useRefusalText() {
   const { t } = useTranslation();
@@ -43,7 +45,9 @@ export function useAdvanceOrder() {
       if (status === 'ready' || sinceLastTapMs < DOUBLE_TAP_MS) return;
       lastTapMsByColumn.current.set(status, tapMs);
       playHaptic('impact');
-      setRequestedStatuses((statuses) => new Map(statuses).set(orderId, STATUS_AFTER_TAP[status]));
+      setRequestedStatuses((statuses) =>
+        new Map([...statuses].slice(-RETAINED_TAP_COUNT)).set(orderId, STATUS_AFTER_TAP[status]),
+      );
 
       // "Mark ready" can be tapped before the response to "Start preparing", and must follow it.
       const requests = requestsByOrderId.current;

@@ -9,7 +9,7 @@ import type { Device } from '@/test/support/app/launchApp';
 import { createCounter, launchQueue, waitForCounts } from '@/test/support/app/staffCounter';
 import { callAs, createOrder } from '@/test/support/backend';
 
-jest.mock('@/services/haptics');
+jest.mock('@/services/haptics', () => ({ playHaptic: jest.fn() }));
 
 beforeEach(() => jest.mocked(playHaptic).mockClear());
 

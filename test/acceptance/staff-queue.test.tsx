@@ -96,11 +96,11 @@ test('two staff who tap one order advance it once', async () => {
   } = await createCounter('paid');
   const gate = createGate();
   const { wrapBackend } = interceptCallable('advanceOrder', gate.promise);
-  const firstApp = await launchQueue(staff, { wrapBackend });
-  const secondApp = await launchQueue(await createStaff(store.id), { wrapBackend });
 
-  await press(/^Start preparing/, 'button', firstApp.view);
-  await press(/^Start preparing/, 'button', secondApp.view);
+  for (const user of [staff, await createStaff(store.id)]) {
+    await launchQueue(user, { wrapBackend });
+    await press(/^Start preparing/);
+  }
   gate.open();
 
   await screen.findByText(`Someone else already moved order ${order.pickupNumber}.`);

@@ -15,7 +15,7 @@ import {
 } from '@/test/support/app/staffCounter';
 import { createStaff, createStore, moveOrderTo, readDocument } from '@/test/support/backend';
 
-jest.mock('@/services/haptics');
+jest.mock('@/services/haptics', () => ({ playHaptic: jest.fn() }));
 
 beforeEach(() => jest.mocked(playHaptic).mockClear());
 

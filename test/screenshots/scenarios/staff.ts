@@ -194,7 +194,7 @@ export async function captureScanResults(stage: Stage) {
   await scanCode('https://example.com/menu', 'Not a Petik pickup code');
   await phone.capture('scan-invalid');
   await phone.setConnected(false);
-  await phone.waitForText('You’re offline');
+  await phone.waitForText(/^You.re offline/);
   await scanCode(createQrPayload(preparingOrder), 'No connection');
   await phone.capture('scan-offline');
   await phone.setConnected(true);
