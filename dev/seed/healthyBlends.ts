@@ -4,7 +4,7 @@ export const HEALTHY_BLENDS: DrinkRecipe[] = [
   {
     id: 'beet-boost',
     name: 'Beet Boost',
-    description: 'Beetroot, red apple and orange',
+    description: 'Deep, sweet and earthy. Good before a run.',
     ingredients: ['Beetroot', 'Red apple', 'Orange'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Cameron Highlands, Pahang',
@@ -14,7 +14,7 @@ export const HEALTHY_BLENDS: DrinkRecipe[] = [
   {
     id: 'apple-cucumber',
     name: 'Apple Cucumber',
-    description: 'Green apple, cucumber and celery',
+    description: 'Clean, cooling and light.',
     ingredients: ['Green apple', 'Japanese cucumber', 'Celery', 'Lime'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Lojing, Kelantan',
@@ -24,7 +24,7 @@ export const HEALTHY_BLENDS: DrinkRecipe[] = [
   {
     id: 'turmeric-ginger',
     name: 'Turmeric Ginger',
-    description: 'Turmeric, Bentong ginger and honey',
+    description: 'A fiery golden tonic with a soft finish.',
     ingredients: ['Turmeric', 'Bentong ginger', 'Orange', 'Honey', 'Black pepper'],
     tags: ['dairy-free'],
     farmOrigin: 'Bentong, Pahang',
@@ -34,7 +34,7 @@ export const HEALTHY_BLENDS: DrinkRecipe[] = [
   {
     id: 'cocoa-protein',
     name: 'Cocoa Protein',
-    description: 'Cocoa, banana and whey protein',
+    description: 'Thick and chocolatey, made for after the gym.',
     ingredients: ['Cocoa', 'Dark chocolate', 'Banana', 'Whey protein', 'Fresh milk'],
     tags: [],
     farmOrigin: 'Tawau, Sabah',

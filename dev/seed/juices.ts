@@ -5,7 +5,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'watermelon-cooler',
     name: 'Watermelon Cooler',
-    description: 'Watermelon, mint and lime',
+    description: 'Ice-cold and barely sweet, for the hottest afternoons.',
     ingredients: ['Red watermelon', 'Mint', 'Lime'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Rompin, Pahang',
@@ -15,7 +15,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'sunrise-carrot',
     name: 'Sunrise Carrot',
-    description: 'Orange, carrot and ginger',
+    description: 'Bright and earthy, with a warm ginger finish.',
     ingredients: ['Orange', 'Carrot', 'Bentong ginger'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Kundasang, Sabah',
@@ -25,7 +25,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'pontian-pineapple',
     name: 'Pontian Pineapple',
-    description: 'MD2 pineapple and calamansi',
+    description: 'Golden and tangy, pressed from fruit ripened in the field.',
     ingredients: ['MD2 pineapple', 'Calamansi', 'Mint'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Pontian, Johor',
@@ -36,7 +36,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'cameron-greens',
     name: 'Cameron Greens',
-    description: 'Spinach, green apple, cucumber and lime',
+    description: 'Crisp highland greens that taste like an orchard.',
     ingredients: ['Spinach', 'Green apple', 'Cucumber', 'Lime'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Cameron Highlands, Pahang',
@@ -46,7 +46,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'calamansi-fizz',
     name: 'Calamansi Fizz',
-    description: 'Calamansi, soda and sour plum',
+    description: 'The kopitiam classic, sharp and sparkling.',
     ingredients: ['Calamansi', 'Soda water', 'Sour plum', 'Cane sugar'],
     tags: ['vegan', 'dairy-free'],
     farmOrigin: 'Batu Pahat, Johor',
@@ -66,7 +66,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'pink-guava',
     name: 'Pink Guava',
-    description: 'Pink guava, lime and sour plum',
+    description: 'Fragrant and smooth, with a salty-sour twist.',
     ingredients: ['Pink guava', 'Lime', 'Sour plum', 'Cane sugar'],
     tags: ['vegan', 'dairy-free'],
     farmOrigin: 'Sitiawan, Perak',
@@ -86,7 +86,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'starfruit-splash',
     name: 'Starfruit Splash',
-    description: 'Honey starfruit, lime and mint',
+    description: 'Light and floral, from the pick of the season.',
     ingredients: ['Starfruit', 'Lime', 'Mint'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Jelebu, Negeri Sembilan',
@@ -97,7 +97,7 @@ export const JUICES: DrinkRecipe[] = [
   {
     id: 'roselle-lime',
     name: 'Roselle Lime',
-    description: 'Steeped roselle, lime and honey',
+    description: 'Ruby red and tart, steeped fresh each morning.',
     ingredients: ['Roselle', 'Lime', 'Kelulut honey'],
     tags: ['dairy-free'],
     farmOrigin: 'Setiu, Terengganu',

@@ -15,7 +15,7 @@ export const SMOOTHIES: DrinkRecipe[] = [
   {
     id: 'dragon-fruit-glow',
     name: 'Dragon Fruit Glow',
-    description: 'Red dragon fruit, banana and coconut milk',
+    description: 'Vivid pink, mellow and creamy without the dairy.',
     ingredients: ['Red dragon fruit', 'Banana', 'Coconut milk'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Sepang, Selangor',
@@ -26,7 +26,7 @@ export const SMOOTHIES: DrinkRecipe[] = [
   {
     id: 'strawberry-cloud',
     name: 'Strawberry Cloud',
-    description: 'Highland strawberries, yoghurt and honey',
+    description: 'Whipped until soft, like dessert in a cup.',
     ingredients: ['Strawberry', 'Yoghurt', 'Fresh milk', 'Honey'],
     tags: [],
     farmOrigin: 'Cameron Highlands, Pahang',
@@ -36,7 +36,7 @@ export const SMOOTHIES: DrinkRecipe[] = [
   {
     id: 'banana-oat',
     name: 'Banana Oat',
-    description: 'Berangan banana, oats and cinnamon',
+    description: 'A breakfast you can drink on the way to work.',
     ingredients: ['Berangan banana', 'Rolled oats', 'Oat milk', 'Cinnamon'],
     tags: ALL_DIETARY_TAGS,
     farmOrigin: 'Raub, Pahang',
@@ -46,7 +46,7 @@ export const SMOOTHIES: DrinkRecipe[] = [
   {
     id: 'avocado-gula-melaka',
     name: 'Avocado Gula Melaka',
-    description: 'Avocado, fresh milk and palm sugar',
+    description: 'Rich and silky, with a smoky caramel ribbon.',
     ingredients: ['Avocado', 'Fresh milk', 'Gula melaka'],
     tags: [],
     farmOrigin: 'Tenom, Sabah',
@@ -56,7 +56,7 @@ export const SMOOTHIES: DrinkRecipe[] = [
   {
     id: 'papaya-cream',
     name: 'Papaya Cream',
-    description: 'Eksotika papaya, fresh milk and lime',
+    description: 'Gentle and velvety, lifted by a squeeze of citrus.',
     ingredients: ['Eksotika papaya', 'Fresh milk', 'Lime'],
     tags: ['no-added-sugar'],
     farmOrigin: 'Lanchang, Pahang',
