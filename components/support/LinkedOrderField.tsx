@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Card } from '@/components/common/Card';
 import { Divider } from '@/components/common/Divider';
-import { ErrorState } from '@/components/common/ErrorState';
 import { IconButton } from '@/components/common/IconButton';
 import { ListRow } from '@/components/common/ListRow';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Notice } from '@/components/common/Notice';
-import { useIsOffline } from '@/hooks/common/useIsOffline';
-import { useLinkableOrders, useLinkedOrder } from '@/hooks/support/useLinkableOrders';
+import { QueryContent } from '@/components/common/QueryContent';
+import type { Order } from '@/domain/orders/types';
+import { useOrder } from '@/hooks/orders/useOrder';
+import { useLinkableOrders } from '@/hooks/support/useLinkableOrders';
 
 import { OrderSummaryRow } from './OrderSummaryRow';
 
@@ -54,7 +55,7 @@ export function LinkedOrderField({ orderId, onChange }: LinkedOrderFieldProps) {
 
 function SelectedOrder({ orderId, onRemove }: { orderId: string; onRemove: () => void }) {
   const { t } = useTranslation();
-  const { data: order } = useLinkedOrder(orderId);
+  const { order } = useOrder(orderId);
   return (
     <OrderSummaryRow
       order={order}
@@ -70,15 +71,22 @@ function SelectedOrder({ orderId, onRemove }: { orderId: string; onRemove: () =>
   );
 }
 
-/** Mounts with the sheet, so that a form that links no order reads none. */
-function RecentOrders({ onSelect }: { onSelect: (orderId: string) => void }) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const { data: orders, isError, refetch } = useLinkableOrders();
+interface OrderListProps {
+  orders: Order[];
+  onSelect: (orderId: string) => void;
+}
 
-  if (!orders && (isError || isOffline))
-    return <ErrorState isOffline={isOffline} onRetry={refetch} />;
-  if (!orders) return <ListSkeleton rowCount={2} />;
+/** Mounts with the sheet, so that a form that links no order reads none. */
+function RecentOrders({ onSelect }: Pick<OrderListProps, 'onSelect'>) {
+  return (
+    <QueryContent query={useLinkableOrders()} skeleton={<ListSkeleton rowCount={2} />}>
+      {(orders) => <OrderList orders={orders} onSelect={onSelect} />}
+    </QueryContent>
+  );
+}
+
+function OrderList({ orders, onSelect }: OrderListProps) {
+  const { t } = useTranslation();
   if (orders.length === 0) return <Notice message={t('support.noOrders')} />;
   return (
     <View style={styles.list}>

@@ -8,7 +8,7 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import { getTicketProgress } from '@/domain/support/progress';
 import type { SupportTicket } from '@/domain/support/types';
-import { useLinkedOrder } from '@/hooks/support/useLinkableOrders';
+import { useOrder } from '@/hooks/orders/useOrder';
 import { useAnnounceOnChange } from '@/hooks/theme/useAnnounceOnChange';
 
 import { MessageBubble } from './MessageBubble';
@@ -52,7 +52,7 @@ export function MessageThread({ ticket }: { ticket: SupportTicket }) {
 
 function LinkedOrderCard({ orderId }: { orderId: string }) {
   const navigation = useNavigation();
-  const { data: order } = useLinkedOrder(orderId);
+  const { order } = useOrder(orderId);
   return (
     <Card padding={0}>
       <OrderSummaryRow

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common/ListRow';
 import { DrinkImage } from '@/components/menu/DrinkImage';
+import { summarizeLines } from '@/components/orders/summarizeLines';
 import type { Order } from '@/domain/orders/types';
 
 interface OrderSummaryRowProps {
   /** Absent while it loads. */
-  order?: Order | null;
+  order?: Order;
   onPress?: () => void;
   trailing?: ReactNode;
 }
@@ -18,13 +19,12 @@ export function OrderSummaryRow({ order, ...rowProps }: OrderSummaryRowProps) {
 
   const { lines, createdAt, subtotalSen, discountSen } = order;
   const [firstLine] = lines;
-  const extraLineCount = lines.length - 1;
   return (
     <ListRow
       leading={
         <DrinkImage imageUrl={firstLine?.imageUrl} tileColor={firstLine?.tileColor} size={44} />
       }
-      title={extraLineCount > 0 ? `${firstLine?.name} +${extraLineCount}` : `${firstLine?.name}`}
+      title={summarizeLines(t, lines)}
       subtitle={t('support.orderDetail', { createdAt, totalSen: subtotalSen - discountSen })}
       {...rowProps}
     />

@@ -19,7 +19,7 @@ function getRoute(target: NotificationTarget): Route {
     case 'supportTicket':
       return { name: 'SupportThread', params: { ticketId: target.ticketId } };
     case 'giftCard':
-      return { name: 'GiftCards', params: { giftCardId: target.giftCardId } };
+      return { name: 'GiftCardDetail', params: { giftCardId: target.giftCardId } };
     case 'vouchers':
       return { name: 'Tabs', params: { screen: 'Rewards' } };
     case 'notifications':

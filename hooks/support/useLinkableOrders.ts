@@ -1,5 +1,5 @@
 import type { Order } from '@/domain/orders/types';
-import { useLiveDocument, useLiveQuery } from '@/hooks/common/useLiveData';
+import { useLiveQuery } from '@/hooks/common/useLiveData';
 import { useMemberId } from '@/hooks/common/useSession';
 
 // An older order is linked through "Help" on its receipt.
@@ -17,8 +17,4 @@ export function useLinkableOrders() {
         }
       : undefined,
   );
-}
-
-export function useLinkedOrder(orderId: string) {
-  return useLiveDocument<Order>({ path: `orders/${orderId}` });
 }

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { press } from '@/test/support/app/actions';
+import { ApiFailure } from '@/domain/api';
+import { createPreferencesStore } from '@/state/preferencesStore';
+import { openTab, press } from '@/test/support/app/actions';
 import { createDevice, launchApp } from '@/test/support/app/launchApp';
 import {
   createMember,
@@ -13,7 +15,6 @@ import {
 } from '@/test/support/backend';
 import { createNotification, createTicket, replyToTicket } from '@/test/support/backend/messaging';
 import { waitUntil } from '@/test/support/waitUntil';
-import { createPreferencesStore } from '@/state/preferencesStore';
 
 const REPLY = 'Yes, for 20 drinks or more.';
 const COMPOSER_PLACEHOLDER = 'Write a message';
@@ -97,6 +98,7 @@ describe('registration', () => {
     push.replaceToken();
 
     await waitUntilRegistered(member.id, push.token);
+    expect((await readDocument('users', member.id))?.pushTokens).toHaveLength(2);
   });
 
   it('makes pushes arrive in the language of the app', async () => {
@@ -112,6 +114,34 @@ describe('registration', () => {
     });
 
     expect(await waitUntilPushed(push.token)).toMatchObject({ title: 'Selamat hari lahir!' });
+  });
+});
+
+describe('sign-out', () => {
+  async function signOut() {
+    await openTab('Profile');
+    await press('Sign out');
+    await press('Yes, sign out');
+    await screen.findByRole('button', { name: 'Sign in' });
+  }
+
+  it('removes the token of this device', async () => {
+    const { member } = await launchRegisteredApp();
+
+    await signOut();
+
+    expect(await readDocument('users', member.id)).toMatchObject({ pushTokens: [] });
+  });
+
+  it('revokes the token on the device when the server is unreachable', async () => {
+    const { push, restart } = await launchRegisteredApp();
+    const registeredToken = push.token;
+    const call = () => Promise.reject(new ApiFailure('unreachable'));
+    await restart({ wrapBackend: (backend) => ({ ...backend, call }) });
+
+    await signOut();
+
+    expect(push.token).not.toBe(registeredToken);
   });
 });
 

@@ -14,6 +14,7 @@ import { TopicPicker } from '@/components/support/TopicPicker';
 import { MAX_MESSAGE_LENGTH } from '@/domain/support/api';
 import { useFailureText } from '@/hooks/common/useFailureText';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
+import { useScrollToEndOnKeyboard } from '@/hooks/support/useScrollToEndOnKeyboard';
 import { useTicketForm } from '@/hooks/support/useTicketForm';
 import { showToast } from '@/state/toastStore';
 
@@ -21,6 +22,7 @@ export function NewSupportTicketScreen({ navigation, route }: ScreenProps<'NewSu
   const { t } = useTranslation();
   const getFailureText = useFailureText();
   const isOffline = useIsOffline();
+  const scrollRef = useScrollToEndOnKeyboard();
   const form = useTicketForm({ topic: 'order', text: '', ...route.params });
   const { values, isFeedback, creation } = form;
 
@@ -40,6 +42,7 @@ export function NewSupportTicketScreen({ navigation, route }: ScreenProps<'NewSu
   return (
     <Screen
       title={t(isFeedback ? 'support.feedbackTitle' : 'support.askTitle')}
+      scrollRef={scrollRef}
       footer={
         <>
           {creation.error && !isOffline && (

@@ -11,14 +11,14 @@ export function createFakePush() {
   const messages = createEmitter<ReceivedPush>();
   const taps = createEmitter<ReceivedPush>();
   const tokenChanges = createEmitter<string>();
-  let token = generateToken();
   let unhandledTap: ReceivedPush | undefined;
 
-  return {
+  const fake = {
     ...createFakePermission(),
-    register: async () => token,
+    token: generateToken(),
+    register: async (): Promise<string> => fake.token,
     async unregister() {
-      token = generateToken();
+      fake.token = generateToken();
     },
     onTokenChange: tokenChanges.subscribe,
     onMessage: messages.subscribe,
@@ -32,9 +32,6 @@ export function createFakePush() {
     },
     async setChannelNames() {},
 
-    get token() {
-      return token;
-    },
     deliver: messages.emit,
     /** A tap while the app is closed is handled by its next launch. */
     tap(push: ReceivedPush) {
@@ -42,10 +39,11 @@ export function createFakePush() {
       taps.emit(push);
     },
     replaceToken() {
-      token = generateToken();
-      tokenChanges.emit(token);
+      fake.token = generateToken();
+      tokenChanges.emit(fake.token);
     },
   };
+  return fake;
 }
 
 export type FakePush = ReturnType<typeof createFakePush>;
