@@ -8,8 +8,9 @@ import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
 
-const ILLUSTRATION_WIDTH_RATIO = 0.4;
-const MAX_ILLUSTRATION_SIZE = 168;
+const ILLUSTRATION_SIZE = 156;
+const COMPACT_ILLUSTRATION_SIZE = 108;
+const MIN_WIDTH_FOR_FULL_ILLUSTRATION = 360;
 
 interface GiftCardFaceProps {
   caption: string;
@@ -21,7 +22,7 @@ export function GiftCardFace({ caption, amountText, isCompact }: GiftCardFacePro
   const styles = useStyles();
   const { gradients } = useAppTheme();
   const { width } = useWindowDimensions();
-  const illustrationSize = Math.min(MAX_ILLUSTRATION_SIZE, width * ILLUSTRATION_WIDTH_RATIO);
+  const hasCompactIllustration = isCompact || width < MIN_WIDTH_FOR_FULL_ILLUSTRATION;
 
   return (
     <LinearGradient
@@ -36,17 +37,15 @@ export function GiftCardFace({ caption, amountText, isCompact }: GiftCardFacePro
           <Text variant="label" tone="onPrimary">
             {caption}
           </Text>
-          <Text
-            variant={isCompact ? 'pageTitle' : 'display'}
-            tone="onPrimary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text variant={isCompact ? 'pageTitle' : 'display'} tone="onPrimary">
             {amountText}
           </Text>
         </View>
       </View>
-      <Illustration name="giftBox" size={illustrationSize * (isCompact ? 0.7 : 1)} />
+      <Illustration
+        name="giftBox"
+        size={hasCompactIllustration ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE}
+      />
     </LinearGradient>
   );
 }
@@ -58,7 +57,9 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     padding: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radius.banner,
+    overflow: 'hidden',
     boxShadow: shadows.raised,
   },
-  text: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: spacing.md },
+  // It never shrinks: with large text, the illustration is clipped and the amount stays whole.
+  text: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
 import { Text } from '@/components/common/Text';
 import { radius, spacing } from '@/constants/theme';
 import { useCodeSharing } from '@/hooks/loyalty/useCodeSharing';
@@ -27,12 +27,10 @@ export function CodeCard({ label, code }: { label: string; code: string }) {
           {code}
         </Text>
       </View>
-      <Button
-        label={t('loyalty.code.copy')}
-        aria-label={t('loyalty.code.copyLabel')}
+      <IconButton
         icon="copy-outline"
-        variant="secondary"
-        isCompact
+        variant="tint"
+        label={t('loyalty.code.copy')}
         onPress={() => copyCode(code)}
       />
     </View>
@@ -42,7 +40,6 @@ export function CodeCard({ label, code }: { label: string; code: string }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     padding: 14,
@@ -52,6 +49,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
   code: { letterSpacing: 0.5 },
 }));

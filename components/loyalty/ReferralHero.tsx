@@ -11,15 +11,14 @@ import { useAppTheme } from '@/hooks/theme/useAppTheme';
 export function ReferralHero() {
   const { t } = useTranslation();
   const { gradients } = useAppTheme();
-  const values = { amountSen: REFERRAL_VOUCHER_SEN };
 
   return (
     <LinearGradient colors={gradients.signIn} style={styles.hero}>
-      <Illustration name="twoCups" size={156} />
+      <Illustration name="twoCups" size={140} />
       <Text role="heading" variant="title" align="center">
-        {t('loyalty.refer.headline', values)}
+        {t('loyalty.refer.headline', { amountSen: REFERRAL_VOUCHER_SEN })}
       </Text>
-      <Text align="center">{t('loyalty.refer.explanation', values)}</Text>
+      <Text align="center">{t('loyalty.refer.explanation')}</Text>
     </LinearGradient>
   );
 }

@@ -40,7 +40,7 @@ export function RewardTile(props: RewardTileProps) {
       <Text variant="label" weight="bold" style={styles.name}>
         {reward.name}
       </Text>
-      <View style={styles.footer}>
+      <View style={[styles.footer, props.points !== undefined && styles.footerWithAction]}>
         <View
           accessible
           aria-label={t('loyalty.points.amount', { count: reward.pointsCost })}
@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
   picture: { alignItems: 'center', borderRadius: radius.input, overflow: 'hidden' },
   name: { flexGrow: 1, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
   footer: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
@@ -97,6 +96,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginTop: spacing.xs,
   },
+  footerWithAction: { minHeight: MIN_TOUCH_SIZE },
   cost: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingLeft: spacing.xs },
   status: { paddingHorizontal: spacing.xs },
 });

@@ -68,7 +68,7 @@ export function GuestHero() {
       </Text>
       <Button
         label={t('common.signIn')}
-        variant="secondary"
+        variant="contrast"
         isCompact
         onPress={() => navigation.navigate('SignIn')}
         style={styles.signIn}

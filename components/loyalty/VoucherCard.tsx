@@ -27,11 +27,16 @@ interface VoucherCardProps {
 export function VoucherCard({ voucher, now, isSelected, onPress, style }: VoucherCardProps) {
   const { colors } = useAppTheme();
   const { getTitle, getTerms } = useVoucherText();
-  const tone = isVoucherActive(voucher, now) ? 'brand' : 'neutral';
+  const isActive = isVoucherActive(voucher, now);
 
   return (
     <Card padding={14} isSelected={isSelected} onPress={onPress} style={[styles.card, style]}>
-      <IconTile icon={VOUCHER_ICONS[voucher.source]} tone={tone} size={52} isRound />
+      <IconTile
+        icon={VOUCHER_ICONS[voucher.source]}
+        tone={isActive ? 'brand' : 'neutral'}
+        size={52}
+        isRound
+      />
       <Svg width={2} height={PERFORATION_HEIGHT}>
         <Line x1={1} x2={1} y2={PERFORATION_HEIGHT} stroke={colors.border} strokeDasharray="4 3" />
       </Svg>
@@ -42,13 +47,8 @@ export function VoucherCard({ voucher, now, isSelected, onPress, style }: Vouche
         </Text>
         <VoucherStatusBadge voucher={voucher} now={now} />
       </View>
-      {onPress && (
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'chevron-forward'}
-          size={isSelected ? 22 : 18}
-          tone={isSelected ? 'link' : 'secondaryText'}
-        />
-      )}
+      {isSelected && <Icon name="checkmark-circle" size={22} tone="link" />}
+      {onPress && !isActive && <Icon name="chevron-forward" size={18} tone="secondaryText" />}
     </Card>
   );
 }

@@ -5,19 +5,21 @@ import { parseMobileNumber } from '@/domain/accounts/phone';
 import { MAX_GIFT_INPUT_LENGTH, MAX_GIFT_MESSAGE_LENGTH } from './api';
 import { GIFT_CARD_AMOUNTS_SEN } from './types';
 
-/** Validate with the context `{ isGift }`: a card for oneself needs no recipient. */
-export const giftPurchaseFormSchema = object({
-  amountSen: number().required().oneOf(GIFT_CARD_AMOUNTS_SEN),
-  recipientPhone: string()
-    .defined()
-    .when('$isGift', {
-      is: true,
-      then: (schema) => schema.test('mobileNumber', (input) => parseMobileNumber(input) !== null),
-    }),
-  message: string().defined().max(MAX_GIFT_MESSAGE_LENGTH),
-});
+export const giftAmountSchema = number().required().oneOf(GIFT_CARD_AMOUNTS_SEN);
+export const giftMessageSchema = string().max(MAX_GIFT_MESSAGE_LENGTH);
 
-export type GiftPurchaseForm = InferType<typeof giftPurchaseFormSchema>;
+/** With `isGift` false, the card is for the buyer and needs no recipient. */
+export function createPurchaseFormSchema(isGift: boolean) {
+  return object({
+    amountSen: giftAmountSchema,
+    recipientPhone: string()
+      .defined()
+      .test('mobileNumber', (input) => !isGift || parseMobileNumber(input) !== null),
+    message: giftMessageSchema.defined(),
+  });
+}
+
+export type GiftPurchaseForm = InferType<ReturnType<typeof createPurchaseFormSchema>>;
 
 export const giftCodeFormSchema = object({
   code: string().trim().required().max(MAX_GIFT_INPUT_LENGTH),

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { giftPurchaseFormSchema, type GiftPurchaseForm } from '@/domain/giftCards/forms';
+import { createPurchaseFormSchema, type GiftPurchaseForm } from '@/domain/giftCards/forms';
 import { usePreferencesStore } from '@/hooks/common/useAppStores';
 import { useFailureText } from '@/hooks/common/useFailureText';
 
@@ -17,8 +17,7 @@ export function useGiftPurchase(isGift: boolean) {
   const getFailureText = useFailureText();
   const paymentMethod = usePreferencesStore((state) => state.paymentMethod);
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(giftPurchaseFormSchema),
-    context: { isGift },
+    resolver: yupResolver(createPurchaseFormSchema(isGift)),
     defaultValues: DEFAULT_VALUES,
   });
   const [amountSen, ...typedTexts] = useWatch({
@@ -52,6 +51,7 @@ export function useGiftPurchase(isGift: boolean) {
   return {
     control,
     amountSen,
+    paymentMethod,
     hasTypedText: typedTexts.some(Boolean),
     isSubmitting: request.isPending,
     failureText: request.error

@@ -1,9 +1,12 @@
+import { useStore } from 'zustand';
+
 import { ApiFailure } from '@/domain/api';
 import { evaluateReward, evaluateVoucher, type DiscountResult } from '@/domain/loyalty/discounts';
 import type { OrderLine } from '@/domain/orders/types';
 import { useCartStore } from '@/hooks/common/useAppStores';
 import { useFailureText } from '@/hooks/common/useFailureText';
 import { useNow } from '@/hooks/common/useNow';
+import { useRuntime } from '@/hooks/common/useRuntime';
 import { useMember } from '@/hooks/common/useSession';
 
 import { useRewardsQuery } from './useRewards';
@@ -26,6 +29,9 @@ export function useCartDiscount(lines: OrderLine[]): CartDiscountState {
   const now = useNow();
   const { data: rewards } = useRewardsQuery();
   const getFailureText = useFailureText();
+  const isOrderInProgress = useStore(useRuntime().stores.checkout, (state) =>
+    Boolean(state.unansweredRequestId ?? state.pendingOrderId),
+  );
 
   function toState(result: DiscountResult, selection: Partial<CartDiscountState>) {
     if (result.isApplicable) {
@@ -42,6 +48,8 @@ export function useCartDiscount(lines: OrderLine[]): CartDiscountState {
   }
   if (!rewards) return { discountSen: 0, isLoading: true };
   const reward = rewards.find(({ id }) => id === discount.rewardId);
-  const result = reward ? evaluateReward(reward, lines, member.points) : REWARD_UNAVAILABLE;
-  return toState(result, { rewardId: discount.rewardId });
+  if (!reward) return toState(REWARD_UNAVAILABLE, {});
+  // The order that this cart is placing may already have deducted the reward's points.
+  const points = isOrderInProgress ? reward.pointsCost : member.points;
+  return toState(evaluateReward(reward, lines, points), { rewardId: reward.id });
 }

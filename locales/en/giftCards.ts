@@ -11,10 +11,11 @@ export const giftCards = {
     amount: 'Amount',
     recipient: 'Their mobile number',
     recipientPlaceholder: '12-345 6789',
-    recipientHint: 'Petik members are notified. For anyone else, you get a code to share.',
+    recipientHint: 'Not on Petik? You’ll get a code to share with them.',
     message: 'Message',
     messagePlaceholder: 'Add a few words (optional)',
     selfNote: 'Added to your balance as soon as you’ve paid, and used automatically at checkout.',
+    payingWith: 'Paying with {{method}}',
     send: 'Send gift card',
     buy: 'Buy gift card',
     failures: {
@@ -24,7 +25,7 @@ export const giftCards = {
       unavailable: 'We couldn’t start the payment. Please try again.',
     },
     pendingTitle: '{{amountSen, moneyCompact}} gift card awaiting payment',
-    pendingMessage: 'Finish or cancel it before you buy the same card again.',
+    pendingMessage: 'Open the payment to finish or cancel it.',
     continuePayment: 'Continue payment',
   },
   redeem: {
@@ -71,7 +72,7 @@ export const giftCards = {
     code: 'Gift card code',
     share: 'Share code',
     shareMessage:
-      'Here’s a {{amountSen, moneyCompact}} Petik gift card for you! In the Petik app, open Gift cards, tap Redeem and enter {{code}}',
+      'Here’s a Petik gift card worth {{amountSen, moneyCompact}}! In the Petik app, open Gift cards, tap Redeem and enter {{code}}',
     stages: {
       unpaid: { title: 'This card isn’t paid for', message: 'It has no value until it’s paid.' },
       toShare: {

@@ -15,7 +15,7 @@ export const loyalty = {
     earningRule: 'Earn a point for every RM1',
   },
   guest: {
-    title: 'Turn every cup into a free one',
+    title: 'Sip your way to free drinks',
     bannerTitle: 'Earn free drinks',
     bannerMessage: 'A point for every RM1',
     message: 'A point for every RM1, member vouchers and a birthday treat.',
@@ -92,16 +92,22 @@ export const loyalty = {
     refer: 'You both get {{amountSen, moneyCompact}}',
   },
   code: {
-    copy: 'Copy',
-    copyLabel: 'Copy code',
+    copy: 'Copy code',
     copied: 'Code copied',
     failed: 'That didn’t work. Please try again.',
   },
   refer: {
     title: 'Refer a friend',
     headline: 'Give {{amountSen, moneyCompact}}, get {{amountSen, moneyCompact}}',
-    explanation:
-      'Your friend enters your code when they sign up. Once they collect their first order, you each get a {{amountSen, moneyCompact}} voucher.',
+    explanation: 'You each get a voucher once your friend collects their first order.',
+    steps: {
+      share: { title: 'Share your code', detail: 'With as many friends as you like' },
+      join: { title: 'They sign up with it', detail: 'They enter it when they create an account' },
+      earn: {
+        title: 'You both get {{amountSen, moneyCompact}}',
+        detail: 'After they collect their first order',
+      },
+    },
     yourCode: 'Your code',
     share: 'Share my code',
     shareMessage:
@@ -112,8 +118,7 @@ export const loyalty = {
     joinedOn: 'Joined {{createdAt, date}}',
     joined: 'First order to come',
     rewarded: '{{amountSen, moneyCompact}} earned',
-    emptyTitle: 'No one yet',
-    emptyMessage: 'Friends who join with your code appear here.',
+    howItWorks: 'How it works',
     loadFailed: 'We couldn’t load your referrals.',
   },
   history: {
@@ -133,12 +138,12 @@ export const loyalty = {
     },
     empty: {
       points: {
-        title: 'No points yet',
+        title: 'No points history yet',
         message: 'You earn a point for every RM1 when you collect an order.',
         action: 'Browse the menu',
       },
       giftBalanceSen: {
-        title: 'No gift balance yet',
+        title: 'No gift history yet',
         message: 'Buy or redeem a gift card, and it’s used automatically at checkout.',
         action: 'See gift cards',
       },

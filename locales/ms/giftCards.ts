@@ -13,10 +13,11 @@ export const giftCards: typeof english = {
     amount: 'Jumlah',
     recipient: 'Nombor telefon penerima',
     recipientPlaceholder: '12-345 6789',
-    recipientHint: 'Ahli Petik akan dimaklumkan. Bagi yang lain, anda dapat kod untuk dikongsi.',
+    recipientHint: 'Bukan ahli Petik? Anda dapat kod untuk dikongsi.',
     message: 'Mesej',
     messagePlaceholder: 'Tulis sedikit ucapan (pilihan)',
     selfNote: 'Ditambah ke baki anda sebaik dibayar, dan digunakan secara automatik untuk pesanan.',
+    payingWith: 'Bayar dengan {{method}}',
     send: 'Hantar kad hadiah',
     buy: 'Beli kad hadiah',
     failures: {
@@ -26,7 +27,7 @@ export const giftCards: typeof english = {
       unavailable: 'Bayaran tidak dapat dimulakan. Sila cuba lagi.',
     },
     pendingTitle: 'Kad hadiah {{amountSen, moneyCompact}} belum dibayar',
-    pendingMessage: 'Selesaikan atau batalkannya sebelum membeli kad yang sama.',
+    pendingMessage: 'Buka bayaran untuk menyelesaikan atau membatalkannya.',
     continuePayment: 'Teruskan bayaran',
   },
   redeem: {

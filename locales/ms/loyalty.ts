@@ -94,16 +94,22 @@ export const loyalty: typeof english = {
     refer: 'Anda berdua dapat {{amountSen, moneyCompact}}',
   },
   code: {
-    copy: 'Salin',
-    copyLabel: 'Salin kod',
+    copy: 'Salin kod',
     copied: 'Kod disalin',
     failed: 'Tidak berjaya. Sila cuba lagi.',
   },
   refer: {
     title: 'Ajak rakan',
     headline: 'Beri {{amountSen, moneyCompact}}, dapat {{amountSen, moneyCompact}}',
-    explanation:
-      'Rakan anda memasukkan kod anda semasa mendaftar. Selepas dia mengambil pesanan pertama, anda berdua dapat baucar {{amountSen, moneyCompact}} seorang.',
+    explanation: 'Anda berdua dapat baucar selepas rakan anda mengambil pesanan pertamanya.',
+    steps: {
+      share: { title: 'Kongsi kod anda', detail: 'Dengan seberapa ramai rakan' },
+      join: { title: 'Rakan mendaftar dengannya', detail: 'Kod dimasukkan semasa membuka akaun' },
+      earn: {
+        title: 'Anda berdua dapat {{amountSen, moneyCompact}}',
+        detail: 'Selepas pesanan pertama diambil',
+      },
+    },
     yourCode: 'Kod anda',
     share: 'Kongsi kod saya',
     shareMessage:
@@ -114,8 +120,7 @@ export const loyalty: typeof english = {
     joinedOn: 'Mendaftar {{createdAt, date}}',
     joined: 'Menunggu pesanan pertama',
     rewarded: '{{amountSen, moneyCompact}} diperoleh',
-    emptyTitle: 'Belum ada sesiapa',
-    emptyMessage: 'Rakan yang mendaftar dengan kod anda dipaparkan di sini.',
+    howItWorks: 'Caranya',
     loadFailed: 'Rujukan anda tidak dapat dimuatkan.',
   },
   history: {
@@ -135,12 +140,12 @@ export const loyalty: typeof english = {
     },
     empty: {
       points: {
-        title: 'Belum ada mata',
+        title: 'Belum ada sejarah mata',
         message: 'Anda dapat satu mata bagi setiap RM1 apabila mengambil pesanan.',
         action: 'Lihat menu',
       },
       giftBalanceSen: {
-        title: 'Belum ada baki hadiah',
+        title: 'Belum ada sejarah baki hadiah',
         message:
           'Beli atau tebus kad hadiah, dan bakinya digunakan secara automatik semasa membayar.',
         action: 'Lihat kad hadiah',

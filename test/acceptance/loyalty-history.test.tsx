@@ -58,8 +58,9 @@ test('a cancelled order shows what was spent and what was returned', async () =>
   await openHistory(member);
   await press('Gift balance', 'tab');
 
-  await screen.findByRole('button', { name: /Spent on an order.*−RM5\.00/ });
-  expect(screen.getByRole('button', { name: /order cancelled.*\+RM5\.00/ })).toBeOnTheScreen();
+  const returnedRow = await screen.findByRole('button', { name: 'Returned: order cancelled' });
+  expect(returnedRow).toHaveTextContent(/\+RM5\.00/);
+  expect(screen.getByRole('button', { name: 'Spent on an order' })).toHaveTextContent(/−RM5\.00/);
 });
 
 test('scrolling to the end loads the entries after the first page', async () => {
@@ -78,5 +79,5 @@ test('scrolling to the end loads the entries after the first page', async () => 
 
 test('a new member is told how to earn points', async () => {
   await openHistory(await createMember());
-  expect(await screen.findByText('No points yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No points history yet')).toBeOnTheScreen();
 });

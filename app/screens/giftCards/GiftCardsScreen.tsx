@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { DiscardChangesDialog } from '@/components/accounts/DiscardChangesDialog';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { GiftBalancePill } from '@/components/giftCards/GiftBalancePill';
 import { PendingPaymentNotices, ReceivedGiftNotices } from '@/components/giftCards/GiftNotices';
 import { GiftPurchaseFields } from '@/components/giftCards/GiftPurchaseFields';
+import { GiftPurchaseFooter } from '@/components/giftCards/GiftPurchaseFooter';
 import { GiftRedeemFields } from '@/components/giftCards/GiftRedeemFields';
 import type { Member } from '@/domain/accounts/types';
-import { formatSen } from '@/domain/common/money';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { useMember } from '@/hooks/common/useSession';
 import { useGiftPurchase } from '@/hooks/giftCards/useGiftPurchase';
@@ -47,6 +47,7 @@ function MemberGiftCardsScreen({ member }: { member: Member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [mode, setMode] = useState<(typeof MODES)[number]>('send');
+  const scrollRef = useRef<ScrollView>(null);
   const isGift = mode === 'send';
   const purchase = useGiftPurchase(isGift);
   const redemption = useGiftRedemption();
@@ -61,22 +62,19 @@ function MemberGiftCardsScreen({ member }: { member: Member }) {
     />
   );
   const purchaseFooter = (
-    <>
-      {purchase.failureText ? <Notice tone="error" message={purchase.failureText} /> : null}
-      <Button
-        label={t(isGift ? 'giftCards.purchase.send' : 'giftCards.purchase.buy')}
-        amount={formatSen(purchase.amountSen)}
-        isLoading={purchase.isSubmitting}
-        disabledReason={disabledReason}
-        onPress={purchase.submitPurchase}
-      />
-    </>
+    <GiftPurchaseFooter
+      purchase={purchase}
+      isGift={isGift}
+      disabledReason={disabledReason}
+      onChangeMethod={() => scrollRef.current?.scrollToEnd()}
+    />
   );
 
   return (
     <Screen
       title={t('giftCards.title')}
       headerRight={<GiftBalancePill balanceSen={member.giftBalanceSen} />}
+      scrollRef={scrollRef}
       footer={mode === 'redeem' ? redeemFooter : purchaseFooter}
     >
       <SegmentedControl

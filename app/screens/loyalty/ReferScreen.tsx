@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { ListRow } from '@/components/common/ListRow';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -12,6 +10,7 @@ import { CodeCard } from '@/components/loyalty/CodeCard';
 import { PagedCardList } from '@/components/loyalty/PagedCardList';
 import { ReferralHero } from '@/components/loyalty/ReferralHero';
 import { ReferralRow } from '@/components/loyalty/ReferralRow';
+import { ReferralSteps } from '@/components/loyalty/ReferralSteps';
 import { SectionFallback } from '@/components/loyalty/SectionFallback';
 import { spacing } from '@/constants/theme';
 import type { Member } from '@/domain/accounts/types';
@@ -34,6 +33,8 @@ export function ReferScreen() {
       }
     >
       <ReferralHero />
+      <SectionHeader title={t('loyalty.refer.howItWorks')} />
+      <ReferralSteps />
     </Screen>
   );
 }
@@ -43,12 +44,15 @@ function MemberReferScreen({ member: { id, referralCode: code } }: { member: Mem
   const { shareMessage } = useCodeSharing();
   const { query, loadMore, isLoadingMore } = useReferrals(id);
   const message = t('loyalty.refer.shareMessage', { code, amountSen: REFERRAL_VOUCHER_SEN });
+  const hasNoReferrals = query.data?.length === 0;
 
   const header = (
     <View style={styles.header}>
       <ReferralHero />
       <CodeCard label={t('loyalty.refer.yourCode')} code={code} />
-      <SectionHeader title={t('loyalty.refer.friends')} />
+      <SectionHeader
+        title={t(hasNoReferrals ? 'loyalty.refer.howItWorks' : 'loyalty.refer.friends')}
+      />
       {!query.data && (
         <SectionFallback
           query={query}
@@ -56,15 +60,7 @@ function MemberReferScreen({ member: { id, referralCode: code } }: { member: Mem
           skeleton={<ListSkeleton rowCount={2} />}
         />
       )}
-      {query.data?.length === 0 && (
-        <Card padding={0}>
-          <ListRow
-            icon="people-outline"
-            title={t('loyalty.refer.emptyTitle')}
-            subtitle={t('loyalty.refer.emptyMessage')}
-          />
-        </Card>
-      )}
+      {hasNoReferrals && <ReferralSteps />}
     </View>
   );
 

@@ -1,5 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
 
 import { parseMobileNumber } from '@/domain/accounts/phone';
 import { ApiFailure } from '@/domain/api';
@@ -7,11 +7,11 @@ import { documentIdSchema } from '@/domain/common/api';
 import { HOUR_MS } from '@/domain/common/time';
 import {
   MAX_GIFT_INPUT_LENGTH,
-  MAX_GIFT_MESSAGE_LENGTH,
   type PurchaseGiftCardRequest,
   type PurchaseGiftCardResponse,
 } from '@/domain/giftCards/api';
-import { GIFT_CARD_AMOUNTS_SEN, GIFT_CODE_LENGTH, type GiftCard } from '@/domain/giftCards/types';
+import { giftAmountSchema, giftMessageSchema } from '@/domain/giftCards/forms';
+import { GIFT_CODE_LENGTH, type GiftCard } from '@/domain/giftCards/types';
 import { getFirstName } from '@/domain/loyalty/firstName';
 import { PAYMENT_METHODS, type Payment, type PaymentMethod } from '@/domain/payments/types';
 import { requireMember, requireUid } from '@/functions/src/common/access';
@@ -27,10 +27,10 @@ const PURCHASE_LIMIT: RateLimit = { name: 'purchaseGiftCard', maxCount: 20, wind
 
 const requestSchema = object({
   requestId: documentIdSchema.required(),
-  amountSen: number().required().oneOf(GIFT_CARD_AMOUNTS_SEN),
+  amountSen: giftAmountSchema,
   paymentMethod: string().required().oneOf(PAYMENT_METHODS),
   recipientPhone: string().max(MAX_GIFT_INPUT_LENGTH),
-  message: string().max(MAX_GIFT_MESSAGE_LENGTH),
+  message: giftMessageSchema,
 }).noUnknown();
 
 interface Purchase extends Pick<GiftCard, 'id' | 'amountSen' | 'recipientPhone' | 'message'> {

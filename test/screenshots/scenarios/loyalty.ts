@@ -43,11 +43,11 @@ export async function captureNewMember(stage: Stage) {
   await phone.capture('used-vouchers-empty');
   await phone.press('Back');
   await phone.press('History');
-  await phone.waitForText('No points yet');
+  await phone.waitForText('No points history yet');
   await phone.capture('history-empty');
   await phone.press('Back');
   await phone.press(/^Refer a friend/);
-  await phone.waitForText('No one yet');
+  await phone.waitForText('How it works');
   await phone.capture('refer-empty');
 }
 
