@@ -18,21 +18,33 @@ import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 import { describeLine } from './describeLine';
 
+const IMAGE_SIZE = 58;
+
 export function CartLineRow({ entry }: { entry: CartEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
-  const setLineQuantity = useCartStore((cart) => cart.setLineQuantity);
   const { lineKey, cartLine, item } = entry;
   const { line, problem } = entry.pricing;
   const name = item?.name ?? t('cart.unknownItem');
   const description = line && describeLine(line);
-  const status = problem ? t(`menu.problems.${problem}`) : formatSen(calculateSubtotalSen([line]));
+  const statusText = problem
+    ? t(`menu.problems.${problem}`)
+    : formatSen(calculateSubtotalSen([line]));
+  const status = problem ? (
+    <Badge tone="warning" label={statusText} />
+  ) : (
+    <Text variant="label" weight="bold">
+      {statusText}
+    </Text>
+  );
 
   return (
-    <View style={isNarrow && !problem ? styles.stackedRow : styles.row}>
+    <View style={!isNarrow && styles.row}>
       <ScalePressable
-        aria-label={[t('cart.editLine', { name }), description, status].filter(Boolean).join(', ')}
+        aria-label={[t('cart.editLine', { name }), description, statusText]
+          .filter(Boolean)
+          .join(', ')}
         disabled={!item}
         onPress={() =>
           navigation.navigate('ItemDetail', { itemId: cartLine.itemId, cartLineKey: lineKey })
@@ -42,7 +54,7 @@ export function CartLineRow({ entry }: { entry: CartEntry }) {
         <DrinkImage
           imageUrl={item?.imageUrl}
           tileColor={item?.tileColor}
-          size={58}
+          size={IMAGE_SIZE}
           isGreyed={problem !== undefined}
         />
         <View style={styles.text}>
@@ -50,47 +62,61 @@ export function CartLineRow({ entry }: { entry: CartEntry }) {
             {name}
           </Text>
           {description ? <Text variant="secondary">{description}</Text> : null}
-          {problem ? (
-            <Badge tone="warning" label={status} />
-          ) : (
-            <Text variant="label" weight="bold">
-              {status}
-            </Text>
-          )}
+          {!isNarrow && status}
         </View>
       </ScalePressable>
-      {problem ? (
-        <IconButton
-          icon="trash-outline"
-          variant="tint"
-          isRound
-          label={t('common.removeNamed', { name })}
-          onPress={() => setLineQuantity(lineKey, 0)}
-        />
-      ) : (
-        <Stepper
-          name={name}
-          value={cartLine.qty}
-          min={1}
-          max={MAX_LINE_QUANTITY}
-          isRemovable
-          onChange={(qty) => setLineQuantity(lineKey, qty)}
-        />
-      )}
+      <View style={isNarrow && styles.narrowFooter}>
+        {isNarrow && status}
+        <QuantityControl entry={entry} name={name} />
+      </View>
     </View>
+  );
+}
+
+/** A line with a problem can only be removed. */
+function QuantityControl({ entry, name }: { entry: CartEntry; name: string }) {
+  const { t } = useTranslation();
+  const setLineQuantity = useCartStore((cart) => cart.setLineQuantity);
+  const setQuantity = (qty: number) => setLineQuantity(entry.lineKey, qty);
+
+  if (entry.pricing.problem) {
+    return (
+      <IconButton
+        icon="trash-outline"
+        variant="tint"
+        isRound
+        label={t('common.removeNamed', { name })}
+        onPress={() => setQuantity(0)}
+      />
+    );
+  }
+  return (
+    <Stepper
+      name={name}
+      value={entry.cartLine.qty}
+      min={1}
+      max={MAX_LINE_QUANTITY}
+      isRemovable
+      onChange={setQuantity}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  stackedRow: { alignItems: 'flex-end', gap: spacing.xs },
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
   text: { flex: 1, gap: 1 },
+  narrowFooter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: IMAGE_SIZE + spacing.md,
+  },
 });

@@ -63,7 +63,7 @@ function UnusualStoreNotice({ store }: { store: Store }) {
   return (
     <Notice
       tone="warning"
-      title={t('cart.store.notUsual')}
+      message={t('cart.store.notUsual')}
       actionLabel={t('cart.store.switchTo', { name: usualStore.name })}
       onActionPress={() => updatePreferences({ selectedStoreId: usualStore.id })}
       style={styles.notice}

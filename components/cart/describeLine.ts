@@ -3,5 +3,8 @@ import type { OrderLine } from '@/domain/orders/types';
 
 /** "M · 16 oz · Less ice · Chia seeds × 2". */
 export function describeLine(line: OrderLine): string {
-  return [line.sizeLabel, ...listCustomizations(line)].join(' · ');
+  // No-break spaces keep a quantity on the same line as its add-on.
+  return [line.sizeLabel, ...listCustomizations(line)]
+    .join(' · ')
+    .replaceAll(' × ', '\u00A0×\u00A0');
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
@@ -42,6 +43,13 @@ export function OrderTracker({ order }: { order: Order }) {
   useAnnounceOnChange(progress.headline);
   useReadyEffects(order.status === 'ready');
 
+  // The code of a ready order and the outcome of a final one are at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (order.status === 'ready' || isFinalStatus(order.status))
+      scrollRef.current?.scrollTo({ y: 0 });
+  }, [order.status]);
+
   function renderFooter() {
     if (progress.phase === 'pendingPayment') return <PendingPaymentActions orderId={order.id} />;
     if (progress.phase === 'scheduled') return <StartNowButton orderId={order.id} />;
@@ -66,7 +74,12 @@ export function OrderTracker({ order }: { order: Order }) {
 
   return (
     <Screen body="fixed" statusBarStyle="light" footer={footer}>
-      <Animated.ScrollView bounces={false} onScroll={onScroll} scrollEventThrottle={16}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        bounces={false}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+      >
         <TrackingHeader order={order} progress={progress} />
         <View style={[styles.cards, { paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) }]}>
           <StatusCard order={order} />
@@ -74,7 +87,10 @@ export function OrderTracker({ order }: { order: Order }) {
             <Notice icon="cloud-offline" message={t('orders.lastKnownStatus')} />
           ) : null}
           <OrderStoreCard order={order} />
-          <OrderLinesCard lines={order.lines} footer={receiptLink} />
+          <OrderLinesCard
+            lines={order.lines}
+            footer={order.status !== 'pendingPayment' && receiptLink}
+          />
           <CancelOrderAction order={order} />
         </View>
       </Animated.ScrollView>

@@ -23,7 +23,7 @@ export const PHASE_APPEARANCE: Record<
   OrderPhase,
   { gradient: GradientName; illustration?: IllustrationName }
 > = {
-  pendingPayment: { gradient: 'staff', illustration: 'emptyCup' },
+  pendingPayment: { gradient: 'staff' },
   scheduled: { gradient: 'staff' },
   paid: { gradient: 'brand', illustration: 'fruitGroup' },
   preparing: { gradient: 'brand' },
@@ -46,7 +46,9 @@ export function TrackingHeader({ order, progress }: { order: Order; progress: Or
       <View style={styles.toolbar}>
         <IconButton
           icon="close"
-          variant="overlay"
+          variant="plain"
+          tone="onPrimary"
+          style={styles.closeButton}
           label={t('common.close')}
           onPress={navigation.goBack}
         />
@@ -85,6 +87,7 @@ export function TrackingHeader({ order, progress }: { order: Order; progress: Or
 
 const useStyles = createThemedStyles(({ colors }) => ({
   toolbar: { flexDirection: 'row', justifyContent: 'space-between' },
+  closeButton: { backgroundColor: colors.overlayDark },
   summary: { flexDirection: 'row', alignItems: 'flex-end', marginTop: -spacing.md },
   text: {
     flex: 1,

@@ -11,7 +11,7 @@ export const cart = {
   addMore: 'Add more drinks',
   store: {
     chooseHint: 'Where will you pick up?',
-    notUsual: 'This isn’t your usual store',
+    notUsual: 'This isn’t your usual store.',
     switchTo: 'Switch to {{name}}',
   },
   pickup: {

@@ -6,7 +6,7 @@ export const orders = {
   guestTitle: 'Your orders live here',
   guestMessage: 'Sign in to track your drinks, keep your receipts and reorder in two taps.',
   lineTitle: '{{qty}} × {{name}}',
-  moreLines: '{{name}} + {{count}} more',
+  moreLines: '{{name}} +\u00A0{{count}}\u00A0more',
   help: 'Help',
   trackingTitle: 'Your order',
   statuses: {

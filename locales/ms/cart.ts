@@ -13,7 +13,7 @@ export const cart: typeof english = {
   addMore: 'Tambah minuman lagi',
   store: {
     chooseHint: 'Di mana anda mahu ambil?',
-    notUsual: 'Ini bukan kedai biasa anda',
+    notUsual: 'Ini bukan kedai biasa anda.',
     switchTo: 'Tukar ke {{name}}',
   },
   pickup: {

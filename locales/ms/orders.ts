@@ -9,7 +9,7 @@ export const orders: typeof english = {
   guestMessage:
     'Log masuk untuk menjejak minuman, menyimpan resit dan memesan semula dengan dua ketikan.',
   lineTitle: '{{qty}} × {{name}}',
-  moreLines: '{{name}} + {{count}} lagi',
+  moreLines: '{{name}} +\u00A0{{count}}\u00A0lagi',
   help: 'Bantuan',
   trackingTitle: 'Pesanan anda',
   statuses: {
