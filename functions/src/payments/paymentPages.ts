@@ -28,7 +28,7 @@ export const paymentLauncher: HttpEndpoint = async (services, request, response)
   } catch (error) {
     if (hasFailureReason(error, 'paymentClosed', 'paymentInProgress')) {
       response.redirect(createReturnUrl(services, paymentId));
-    } else if (hasFailureReason(error, 'paymentUnavailable')) {
+    } else if (hasFailureReason(error, 'paymentUnavailable', 'rateLimited')) {
       const retryUrl = createCheckoutUrl(services, paymentId);
       response.status(503).send(renderNoticePage('unavailable', retryUrl));
     } else {

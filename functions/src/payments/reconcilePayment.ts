@@ -1,13 +1,22 @@
 import * as logger from 'firebase-functions/logger';
 
 import { ApiFailure } from '@/domain/api';
+import { MINUTE_MS } from '@/domain/common/time';
 import { hasTimedOut } from '@/domain/payments/limits';
 import type { Payment, PaymentFailureReason } from '@/domain/payments/types';
+import { consumeRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
 import type { PaymentIntent } from '@/functions/src/services/airwallex/types';
 import type { ServerServices } from '@/functions/src/services/types';
 
 import { recordCapture, recordFailure } from './paymentOutcomes';
 import { isCaptureRecorded, recordIntentId } from './paymentRecord';
+
+/** Protects Airwallex's request quota, which all members share. */
+export const GATEWAY_REQUEST_LIMIT: RateLimit = {
+  name: 'paymentGateway',
+  maxCount: 120,
+  windowMs: 10 * MINUTE_MS,
+};
 
 export interface Reconciliation {
   status: Payment['status'];
@@ -85,4 +94,16 @@ export async function reconcilePayment(
     return { status: await recordFailure(services, payment.id, failureReason), intent };
   }
   return { status: payment.status, intent };
+}
+
+/** `reconcilePayment` for a request that the member can repeat, so it counts against a limit. */
+export async function reconcileForMember(
+  services: ServerServices,
+  payment: Payment,
+  requestedReason?: 'cancelled',
+): Promise<Reconciliation> {
+  if (!isCaptureRecorded(payment)) {
+    await consumeRateLimit(services, GATEWAY_REQUEST_LIMIT, payment.userId);
+  }
+  return reconcilePayment(services, payment, requestedReason);
 }

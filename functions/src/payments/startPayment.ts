@@ -8,7 +8,7 @@ import type { ServerServices } from '@/functions/src/services/types';
 import { recordFailure } from './paymentOutcomes';
 import { readPayment, recordIntentId } from './paymentRecord';
 import { createCheckoutUrl, createReturnUrl } from './paymentUrls';
-import { reconcilePayment } from './reconcilePayment';
+import { reconcileForMember } from './reconcilePayment';
 
 const UNDECIDED_STATUSES = ['PENDING', 'PENDING_REVIEW', 'REQUIRES_CAPTURE'];
 
@@ -35,7 +35,7 @@ export async function createPaymentIntent(
 async function getPayableIntent(services: ServerServices, payment: Payment) {
   if (payment.status !== 'pending') throw new ApiFailure('paymentClosed');
   if (!payment.intentId) return createPaymentIntent(services, payment);
-  const { status, intent } = await reconcilePayment(services, payment);
+  const { status, intent } = await reconcileForMember(services, payment);
   if (status !== 'pending' || !intent) throw new ApiFailure('paymentClosed');
   if (UNDECIDED_STATUSES.includes(intent.status)) throw new ApiFailure('paymentInProgress');
   return intent;

@@ -1,6 +1,6 @@
 import { consumeRateLimit } from '@/functions/src/common/rateLimit';
 import { hasOpenPayment } from '@/functions/src/payments/openPayments';
-import { GATEWAY_REQUEST_LIMIT } from '@/functions/src/payments/paymentCallables';
+import { GATEWAY_REQUEST_LIMIT } from '@/functions/src/payments/reconcilePayment';
 import { createOrderServer, type OrderServer } from '@/test/support/orders/createOrderServer';
 
 let server: OrderServer;
