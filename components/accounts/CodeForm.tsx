@@ -81,6 +81,8 @@ export function CodeForm({ phone, submitCode, onChangeNumber }: CodeFormProps) {
         message={t('accounts.code.message', { phone: formatMobileNumber(phone) })}
       />
       <CodeInput
+        // A new code remounts the input, which reopens the keyboard.
+        key={entry.sentAtMs}
         code={entry.code}
         onChangeText={entry.changeCode}
         isInvalid={hasFailureReason(entry.error, 'wrongCode')}

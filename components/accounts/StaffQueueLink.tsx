@@ -14,7 +14,7 @@ export function StaffQueueLink({ storeId }: { storeId: string }) {
       <ListRow
         icon="storefront"
         iconTone="inverse"
-        title={t('profile.links.staffQueue')}
+        title={t('staff.openQueue')}
         subtitle={store?.name}
         onPress={() => navigation.navigate('StaffQueue')}
       />

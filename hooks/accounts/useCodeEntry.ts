@@ -66,6 +66,7 @@ export function useCodeEntry(phone: string, submitCode: (code: string) => Promis
 
   return {
     code,
+    sentAtMs,
     changeCode,
     retrySubmission: () => submit(code),
     resendCode,

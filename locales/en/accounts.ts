@@ -14,12 +14,12 @@ export const accounts = {
   },
   phone: {
     label: 'Mobile number',
-    placeholder: 'Your mobile number',
+    placeholder: '12-345 6789',
     sendCode: 'Send code',
   },
   code: {
     title: 'Enter your code',
-    message: 'We texted a six-digit code to {{phone}}.',
+    message: 'We texted a six-digit code to\n{{phone}}',
     label: 'Six-digit code',
     checking: 'Checking your code…',
     resendIn: 'No text? Get a new code in {{secondCount}}s',

@@ -17,7 +17,6 @@ export const profile = {
     help: 'Help',
   },
   links: {
-    staffQueue: 'Staff queue',
     favourites: 'Favourites',
     giftCards: 'Gift cards',
     refer: 'Refer a friend',

@@ -15,12 +15,12 @@ export const accounts: typeof english = {
   },
   phone: {
     label: 'Nombor telefon bimbit',
-    placeholder: 'Nombor telefon anda',
+    placeholder: '12-345 6789',
     sendCode: 'Hantar kod',
   },
   code: {
     title: 'Masukkan kod anda',
-    message: 'Kami telah menghantar kod enam digit melalui SMS ke {{phone}}.',
+    message: 'Kod enam digit telah dihantar melalui SMS ke\n{{phone}}',
     label: 'Kod enam digit',
     checking: 'Menyemak kod anda…',
     resendIn: 'Tiada SMS? Minta kod baharu dalam {{secondCount}} saat',

@@ -19,7 +19,6 @@ export const profile: typeof english = {
     help: 'Bantuan',
   },
   links: {
-    staffQueue: 'Giliran pesanan kedai',
     favourites: 'Kegemaran',
     giftCards: 'Kad hadiah',
     refer: 'Ajak rakan',
