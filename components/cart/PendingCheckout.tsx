@@ -7,12 +7,12 @@ import { OrderStoreCard } from '@/components/orders/OrderStoreCard';
 import { OrderTotalsCard } from '@/components/orders/OrderTotalsCard';
 import { PendingPaymentActions } from '@/components/payments/PendingPaymentActions';
 import type { Order } from '@/domain/orders/types';
-import { useOrderProgress } from '@/hooks/orders/useOrderProgress';
+import { useStatusText } from '@/hooks/orders/useStatusText';
 
 /** Replaces the form while the cart's order awaits payment, so the cart cannot be ordered twice. */
 export function PendingCheckout({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { detail } = useOrderProgress(order);
+  const { detail } = useStatusText(order);
 
   return (
     <Screen title={t('cart.title')} footer={<PendingPaymentActions orderId={order.id} />}>

@@ -15,7 +15,7 @@ import { usePreferencesStore } from '@/hooks/common/useAppStores';
 import { useSelectedStore, useStoreById, useWaitMinutes } from '@/hooks/common/useCatalog';
 import { useNow } from '@/hooks/common/useNow';
 import { useRecentOrders } from '@/hooks/orders/useOrderHistory';
-import { describePickupTime } from '@/hooks/orders/useOrderProgress';
+import { describePickupTime } from '@/hooks/orders/useStatusText';
 
 import { PickupTimeSheet, type PickupTimeProps } from './PickupTimeSheet';
 

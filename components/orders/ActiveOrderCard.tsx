@@ -11,7 +11,7 @@ import { PendingPaymentActions } from '@/components/payments/PendingPaymentActio
 import { radius, spacing } from '@/constants/theme';
 import { formatSen } from '@/domain/common/money';
 import type { Order } from '@/domain/orders/types';
-import { useOrderProgress } from '@/hooks/orders/useOrderProgress';
+import { useStatusText } from '@/hooks/orders/useStatusText';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 
 import { summarizeLines } from './summarizeLines';
@@ -20,7 +20,7 @@ export const ActiveOrderCard = memo(function ActiveOrderCard({ order }: { order:
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { headline, detail } = useOrderProgress(order);
+  const { headline, detail } = useStatusText(order);
   const isReady = order.status === 'ready';
   const openTracking = () => navigation.navigate('OrderTracking', { orderId: order.id });
 

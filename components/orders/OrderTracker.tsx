@@ -13,7 +13,7 @@ import { spacing } from '@/constants/theme';
 import { isFinalStatus } from '@/domain/orders/transitions';
 import type { Order } from '@/domain/orders/types';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
-import { useOrderProgress } from '@/hooks/orders/useOrderProgress';
+import { useStatusText } from '@/hooks/orders/useStatusText';
 import { useReadyEffects } from '@/hooks/orders/useReadyEffects';
 import { useReorder } from '@/hooks/orders/useReorder';
 import { useAnnounceOnChange } from '@/hooks/theme/useAnnounceOnChange';
@@ -38,9 +38,9 @@ export function OrderTracker({ order }: { order: Order }) {
   const { gradients } = useAppTheme();
   const isOffline = useIsOffline();
   const { onScroll, opacity } = useScrollFade(0, spacing.lg);
-  const progress = useOrderProgress(order);
+  const statusText = useStatusText(order);
   const reorder = useReorder(order);
-  useAnnounceOnChange(progress.headline);
+  useAnnounceOnChange(statusText.headline);
   useReadyEffects(order.status === 'ready');
 
   // The code of a ready order and the outcome of a final one are at the top.
@@ -51,14 +51,14 @@ export function OrderTracker({ order }: { order: Order }) {
   }, [order.status]);
 
   function renderFooter() {
-    if (progress.phase === 'pendingPayment') return <PendingPaymentActions orderId={order.id} />;
-    if (progress.phase === 'scheduled') return <StartNowButton orderId={order.id} />;
+    if (statusText.phase === 'pendingPayment') return <PendingPaymentActions orderId={order.id} />;
+    if (statusText.phase === 'scheduled') return <StartNowButton orderId={order.id} />;
     return isFinalStatus(order.status) ? (
       <ReorderButton reorder={reorder} icon="repeat" />
     ) : undefined;
   }
   const footer = renderFooter();
-  const [headerColor] = gradients[PHASE_APPEARANCE[progress.phase].gradient];
+  const [headerColor] = gradients[PHASE_APPEARANCE[statusText.phase].gradient];
   const receiptLink = (
     <>
       <Divider />
@@ -80,7 +80,7 @@ export function OrderTracker({ order }: { order: Order }) {
         onScroll={onScroll}
         scrollEventThrottle={16}
       >
-        <TrackingHeader order={order} progress={progress} />
+        <TrackingHeader order={order} statusText={statusText} />
         <View style={[styles.cards, { paddingBottom: spacing.xxl + (footer ? 0 : insets.bottom) }]}>
           <StatusCard order={order} />
           {isOffline && order.isActive && order.pickupNumber ? (

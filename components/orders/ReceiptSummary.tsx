@@ -9,7 +9,7 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import type { Order } from '@/domain/orders/types';
 import { useDateFormatter } from '@/hooks/common/useLanguage';
-import { useOrderProgress } from '@/hooks/orders/useOrderProgress';
+import { useStatusText } from '@/hooks/orders/useStatusText';
 
 import { STATUS_APPEARANCE } from './statusAppearance';
 
@@ -19,7 +19,7 @@ const ORDER_NUMBER_LENGTH = 8;
 export function ReceiptSummary({ order }: { order: Order }) {
   const { t } = useTranslation();
   const formatDate = useDateFormatter();
-  const { detail } = useOrderProgress(order);
+  const { detail } = useStatusText(order);
   const { status, pickupAt, pointsSpent, pointsEarned } = order;
   const fields = [
     [t('orders.receipt.placedAt'), formatDate(order.createdAt, 'dateTime')],

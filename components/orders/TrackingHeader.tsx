@@ -12,7 +12,7 @@ import { DrinkImage } from '@/components/menu/DrinkImage';
 import type { IllustrationName } from '@/constants/illustrations';
 import { radius, spacing, type GradientName } from '@/constants/theme';
 import type { Order } from '@/domain/orders/types';
-import type { OrderPhase, OrderProgress } from '@/hooks/orders/useOrderProgress';
+import type { OrderPhase, StatusText } from '@/hooks/orders/useStatusText';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
@@ -33,12 +33,12 @@ export const PHASE_APPEARANCE: Record<
   cancelled: { gradient: 'staff', illustration: 'emptyCup' },
 };
 
-export function TrackingHeader({ order, progress }: { order: Order; progress: OrderProgress }) {
+export function TrackingHeader({ order, statusText }: { order: Order; statusText: StatusText }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const imageSize = useIsNarrow() ? 84 : 128;
-  const { phase, headline, detail, queuePosition } = progress;
+  const { phase, headline, detail, queuePosition } = statusText;
   const { gradient, illustration } = PHASE_APPEARANCE[phase];
 
   return (

@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 
+import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { showTrackingOverTabs } from '@/hooks/orders/trackingNavigation';
 import { useOrder } from '@/hooks/orders/useOrder';
@@ -13,8 +14,9 @@ import { useCheckoutStore } from './useCheckoutStore';
 export function usePendingOrder() {
   const pendingOrderId = useCheckoutStore((state) => state.pendingOrderId);
   const { order, query } = useOrder(pendingOrderId);
-  // An order that cannot be read must not block Checkout for ever.
-  return { order, isUnsettled: pendingOrderId !== undefined && !query.isError };
+  // An order that cannot be read must not keep Checkout busy for ever.
+  const isReadable = !useIsOffline() && !query.isError;
+  return { order, isUnsettled: pendingOrderId !== undefined && isReadable };
 }
 
 /** Settles the pending order once it is paid or has failed, on any screen and after a restart. */

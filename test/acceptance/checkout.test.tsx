@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { addMilliseconds, HOUR_MS } from '@/domain/common/time';
+import { addMilliseconds, HOUR_MS, toMalaysianClock } from '@/domain/common/time';
 import { press } from '@/test/support/app/actions';
 import { createDevice } from '@/test/support/app/launchApp';
 import { findHeading, launchCheckout, placeOrder } from '@/test/support/app/ordering';
@@ -18,6 +18,17 @@ import {
 async function expectBlocked(reason: string | RegExp) {
   expect(await screen.findByText(reason)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
+}
+
+/** Open from an hour ago until an hour from now, by the clock that the server also uses. */
+function listHoursAroundNow() {
+  const [opensAt, closesAt] = [-HOUR_MS, HOUR_MS].map((offsetMs) =>
+    toMalaysianClock(addMilliseconds(new Date(), offsetMs)),
+  );
+  const formatTime = (wallClock: Date) => wallClock.toISOString().slice(11, 16);
+  return [
+    { dayOfWeek: opensAt.getUTCDay(), open: formatTime(opensAt), close: formatTime(closesAt) },
+  ];
 }
 
 describe('the cart', () => {
@@ -159,10 +170,10 @@ describe('the pickup time', () => {
   });
 
   it('is sent with the order', async () => {
-    const app = await launchCheckout();
+    const app = await launchCheckout({ storeFields: { hours: listHoursAroundNow() } });
     await press(/^Pick up now.*Schedule$/);
     const slots = await screen.findAllByRole('radio', { name: /^\d+:\d+ [ap]m$/ });
-    const slotText = slots[6].props.accessibilityLabel;
+    const slotText = slots[2].props.accessibilityLabel;
     await press(slotText, 'radio');
 
     await submitPayment((await placeOrder(app)).id);

@@ -1,12 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { getApp } from 'firebase/app';
-import { disableNetwork, getFirestore } from 'firebase/firestore';
+import { disableNetwork, getFirestore, setLogLevel } from 'firebase/firestore';
 import { AccessibilityInfo } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { HOUR_MS } from '@/domain/common/time';
 import { createQrPayload } from '@/domain/orders/qrPayload';
+import { QUERY_CACHE_KEY } from '@/services/cache/queryCache';
 import { press } from '@/test/support/app/actions';
+import { startFirestoreProxy } from '@/test/support/app/firestoreProxy';
 import { launchApp } from '@/test/support/app/launchApp';
 import { findHeading, launchTracking } from '@/test/support/app/ordering';
 import {
@@ -24,6 +26,19 @@ const RESUME_TIMEOUT_MS = 5000;
 test('the QR code encodes orderId:qrToken', async () => {
   const { order } = await launchTracking();
 
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(createQrPayload(order));
+});
+
+test('the QR code and the last known status open after a restart without Firestore', async () => {
+  const { device, order, restart } = await launchTracking({ status: 'ready' });
+  await waitUntil(() => device.storage.entries.get(QUERY_CACHE_KEY)?.includes(order.qrToken));
+  // Firestore logs each failed connection as an error.
+  setLogLevel('silent');
+
+  await restart({ ports: (await startFirestoreProxy('refuse')).ports });
+  await press(/^Ready for you/);
+
+  expect(await screen.findByText(/This is the last status we received/)).toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(createQrPayload(order));
 });
 

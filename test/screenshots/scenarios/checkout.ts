@@ -1,5 +1,6 @@
 import { ALWAYS_OPEN_STORE_ID } from '@/dev/seed/stores';
 import { addMilliseconds, MINUTE_MS } from '@/domain/common/time';
+import { PAYMENT_RETURN_URL } from '@/domain/payments/types';
 import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import {
   createCartLine,
@@ -131,6 +132,15 @@ export async function capturePayment(stage: Stage) {
   await releaseLauncherRequest();
   await declineButton.waitFor();
   await phone.capture('payment', SCREEN_VARIANTS);
+
+  const navigatePage = (navigationUrl: string) =>
+    phone.page.evaluate((data) => postMessage(data), { navigationUrl });
+  await phone.page.evaluate(() => petik.links.missingSchemes.push('tngdwallet'));
+  await navigatePage('tngdwallet://pay');
+  await phone.capture('payment-no-app');
+  await navigatePage(PAYMENT_RETURN_URL);
+  await phone.waitForText('Back to the payment page');
+  await phone.capture('payment-confirming');
 
   await phone.page.route(/cancelPayment/, (route) => route.abort());
   await phone.press('Close');

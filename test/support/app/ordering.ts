@@ -67,5 +67,5 @@ export async function launchTracking({
 }
 
 export function findHeading(name: string | RegExp) {
-  return screen.findByRole('heading', { name });
+  return waitUntil(() => screen.queryByRole('heading', { name }));
 }

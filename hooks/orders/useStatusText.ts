@@ -53,7 +53,7 @@ function describeQueuePosition(t: TFunction, { status, ordersAhead }: Order): st
 }
 
 /** What is happening to `order`, in the member's words. */
-export function useOrderProgress(order: Order) {
+export function useStatusText(order: Order) {
   const { t } = useTranslation();
   const now = useNow();
   // The server sets `ordersAhead` when the order comes due, so the phone's clock has no say.
@@ -68,4 +68,4 @@ export function useOrderProgress(order: Order) {
   };
 }
 
-export type OrderProgress = ReturnType<typeof useOrderProgress>;
+export type StatusText = ReturnType<typeof useStatusText>;
