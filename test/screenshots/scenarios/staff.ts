@@ -135,6 +135,7 @@ export async function captureEmptyQueue(stage: Stage) {
 }
 
 export async function captureUnloadedQueue(stage: Stage) {
+  stage.expectConsoleError(/Could not reach Cloud Firestore backend/);
   const member = await createMember();
   const phone = await stage.openPhone({ user: member });
   // Holds the request that adds the queue's listener; the open response stream still delivers the role.
