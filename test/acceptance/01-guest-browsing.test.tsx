@@ -21,6 +21,6 @@ test('a guest sees stores without a sign-in prompt', async () => {
 
   await press('Stores');
 
-  expect(await screen.findByText('Petik Bangsar')).toBeOnTheScreen();
+  expect(await screen.findAllByRole('button', { name: /^Order here: Petik/ })).not.toHaveLength(0);
   expect(screen.queryByText(SIGN_IN_ACTION)).toBeNull();
 });

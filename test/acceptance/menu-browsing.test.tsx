@@ -1,16 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
 import { ALWAYS_OPEN_STORE_ID } from '@/dev/seed/stores';
+import type { MenuItem } from '@/domain/menu/types';
 import { openTab, press } from '@/test/support/app/actions';
 import { launchApp } from '@/test/support/app/launchApp';
 import { searchMenu } from '@/test/support/app/menuActions';
-import { createMember, createMenuItem, createStore, firestore } from '@/test/support/backend';
+import { createMember, createMenuItem, createOrder, createStore } from '@/test/support/backend';
 
 const findRow = (name: string) => screen.findByRole('button', { name: new RegExp(`^${name},`) });
 const queryRow = (name: string) => screen.queryByRole('button', { name: new RegExp(`^${name},`) });
 
 /** Returns an ingredient that only these two items contain. */
-async function createItemPair(firstOverrides: object, secondOverrides: object) {
+async function createItemPair(
+  firstOverrides: Partial<MenuItem>,
+  secondOverrides: Partial<MenuItem>,
+) {
   const ingredient = crypto.randomUUID();
   await createMenuItem({ name: 'First Drink', ingredients: [ingredient], ...firstOverrides });
   await createMenuItem({ name: 'Second Drink', ingredients: [ingredient], ...secondOverrides });
@@ -102,14 +106,14 @@ test('the add button puts the default drink in the cart', async () => {
   expect(await screen.findByRole('button', { name: /View cart/ })).toHaveTextContent(/RM10\.00/);
 });
 
-test('the store selector follows the wait time', async () => {
+test('the store selector shows a longer wait when an order is queued', async () => {
   const store = await createStore({ prepMinutes: 8 });
   await launchApp({ storeId: store.id });
-  const idleCaption = await screen.findByText('Pick up · ready in 8 min');
+  await screen.findByText('Pick up · ready in 8 min');
 
-  await firestore.doc(`storeQueues/${store.id}`).set({ orderCount: 6 });
+  await createOrder({ member: await createMember(), storeId: store.id });
 
-  expect(await screen.findByText(/ready in \d\d min/)).toBe(idleCaption);
+  expect(await screen.findByText('Pick up · ready in 10 min')).toBeOnTheScreen();
 });
 
 test('Home says that the selected store is closed', async () => {

@@ -50,7 +50,7 @@ test('one tap on Home adds a favourite as it was saved', async () => {
 test('a favourite opens with its saved size and a filled heart', async () => {
   await launchWithFavourite('cameron-greens', { sizeCode: 'L' });
 
-  await press(/^Cameron Greens/);
+  await press('L · 22 oz · Regular ice');
 
   expect(await screen.findByRole('radio', { name: /^L / })).toBeChecked();
   expect(screen.getByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();

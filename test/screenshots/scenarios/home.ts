@@ -27,7 +27,7 @@ export async function captureMember(stage: Stage) {
   await phone.capture('home', ORDERING_VARIANTS);
 
   await phone.press('Add favourite Watermelon Cooler to cart');
-  await phone.page.mouse.wheel(0, 480);
+  await phone.page.mouse.wheel(0, 200);
   await phone.capture('home-scrolled', ['small']);
 }
 
