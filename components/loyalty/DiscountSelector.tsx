@@ -54,7 +54,7 @@ export function DiscountSelector({ lines }: { lines: OrderLine[] }) {
     <Card padding={0}>
       {discount ? <SelectedRow {...rowProps} discount={discount} /> : <PromptRow {...rowProps} />}
       <DiscountSheet
-        isVisible={isSheetOpen && !isOffline}
+        isVisible={isSheetOpen}
         lines={lines}
         points={member.points}
         onClose={() => setIsSheetOpen(false)}

@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import type { Payment } from '@/domain/payments/types';
-import { useLiveDocument } from '@/hooks/common/useLiveData';
+import { usePayment } from '@/hooks/payments/usePayment';
 import { playHaptic } from '@/services/haptics';
 
 /** Opens a gift card's payment page and, back on this screen, opens the card once it is paid. */
@@ -10,9 +9,7 @@ export function useGiftPayment(onPaid: () => void) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const [paymentId, setPaymentId] = useState<string>();
-  const { data: payment } = useLiveDocument<Payment>(
-    paymentId ? { path: `payments/${paymentId}` } : undefined,
-  );
+  const { data: payment } = usePayment(paymentId);
 
   const shownCardId = useRef<string>(undefined);
   const showPaidCard = useEffectEvent((giftCardId: string) => {

@@ -28,6 +28,12 @@ export const giftCards = {
     pendingMessage: 'Open the payment to finish or cancel it.',
     continuePayment: 'Continue payment',
   },
+  discard: {
+    title: 'Discard this gift?',
+    message: 'The number and message you typed will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   redeem: {
     codeLabel: 'Gift card code',
     codePlaceholder: 'XXXX-XXXX-XXXX-XXXX',

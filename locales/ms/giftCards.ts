@@ -30,6 +30,12 @@ export const giftCards: typeof english = {
     pendingMessage: 'Buka bayaran untuk menyelesaikan atau membatalkannya.',
     continuePayment: 'Teruskan bayaran',
   },
+  discard: {
+    title: 'Buang hadiah ini?',
+    message: 'Nombor dan mesej yang anda taip akan hilang.',
+    confirm: 'Buang',
+    cancel: 'Teruskan menulis',
+  },
   redeem: {
     codeLabel: 'Kod kad hadiah',
     codePlaceholder: 'XXXX-XXXX-XXXX-XXXX',

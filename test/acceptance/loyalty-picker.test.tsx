@@ -3,25 +3,21 @@ import { screen } from '@testing-library/react-native';
 import type { Voucher } from '@/domain/loyalty/types';
 import { enterText, press } from '@/test/support/app/actions';
 import { launchApp } from '@/test/support/app/launchApp';
-import {
-  createCartLine,
-  createMember,
-  createMenuItem,
-  createStore,
-  createVoucher,
-} from '@/test/support/backend';
+import { createCartLine, createMember, createStore, createVoucher } from '@/test/support/backend';
 
 /** Opens the picker on a RM10 cart, for a member with 86 points and these vouchers. */
 async function openPicker(voucherTerms: Partial<Voucher>[] = []) {
-  const [member, store, item] = await Promise.all([
+  const [member, store, line] = await Promise.all([
     createMember({ points: 86 }),
     createStore(),
-    createMenuItem({ name: 'Picker Test Juice' }),
+    createCartLine(),
   ]);
   await Promise.all(voucherTerms.map((terms) => createVoucher({ ...terms, userId: member.id })));
-  await launchApp({ user: member, storeId: store.id, cart: [await createCartLine(item.id)] });
+  await launchApp({ user: member, storeId: store.id, cart: [line] });
+  await screen.findByText(/more for Watermelon Cooler/);
   await press(/View cart/);
   await press(/^Add a voucher or reward/);
+  await screen.findAllByText(/^(Saves RM|Add RM|You have no vouchers)/);
 }
 
 async function applyCode(code: string) {

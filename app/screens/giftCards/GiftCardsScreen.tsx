@@ -3,9 +3,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { DiscardChangesDialog } from '@/components/accounts/DiscardChangesDialog';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
@@ -99,7 +99,13 @@ function MemberGiftCardsScreen({ member }: { member: Member }) {
           onPress={() => navigation.navigate('GiftCardList')}
         />
       </Card>
-      <DiscardChangesDialog hasChanges={purchase.hasTypedText} />
+      <DiscardDialog
+        hasChanges={purchase.hasTypedText}
+        title={t('giftCards.discard.title')}
+        message={t('giftCards.discard.message')}
+        confirmLabel={t('giftCards.discard.confirm')}
+        cancelLabel={t('giftCards.discard.cancel')}
+      />
     </Screen>
   );
 }

@@ -70,7 +70,7 @@ export async function captureGuest(stage: Stage) {
   const phone = await stage.openPhone();
   await phone.capture('home-sign-in-banner', ['small', 'largeText']);
   await phone.openTab('Rewards');
-  await phone.waitForText('What points get you');
+  await phone.waitForText('Petik Tumbler');
   await phone.capture('rewards-guest', SCREEN_VARIANTS);
   await phone.press(/^Refer a friend/);
   await phone.capture('refer-guest');
