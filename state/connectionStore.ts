@@ -8,21 +8,19 @@ const OUTAGE_GRACE_MS = 2 * SECOND_MS;
 export interface ConnectionState {
   hasNetwork: boolean;
   isBackendReachable: boolean;
-  reportReachability(sourceKey: string, isReachable: boolean): void;
+  reportReachability(isReachable: boolean): void;
 }
 
 export function createConnectionStore() {
-  const unreachableKeys = new Set<string>();
   let graceTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<ConnectionState>()((set) => ({
     hasNetwork: true,
     isBackendReachable: true,
-    reportReachability(sourceKey, isReachable) {
+    reportReachability(isReachable) {
       if (!isReachable) {
-        unreachableKeys.add(sourceKey);
         graceTimer ??= setTimeout(() => set({ isBackendReachable: false }), OUTAGE_GRACE_MS);
-      } else if (unreachableKeys.delete(sourceKey) && unreachableKeys.size === 0) {
+      } else if (graceTimer) {
         clearTimeout(graceTimer);
         graceTimer = undefined;
         set({ isBackendReachable: true });

@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { browserSessionPersistence } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 
 import { createBackend } from '@/services/backend/createBackend';
 import type { KeyValueStorage } from '@/services/device/types';
@@ -8,6 +9,7 @@ import type { AppServices } from '@/services/types';
 import { createFakeDevice } from './createFakeDevice';
 import { createEmulatorClient, EMULATOR_OPTIONS } from './emulatorClient';
 import { PaymentFrame } from './fakes/PaymentFrame';
+import { createFontScaleControl } from './fakes/textSize';
 import { startPushDelivery } from './pushDelivery';
 
 /** Each tab is a phone of its own, so a member and staff can be signed in side by side. */
@@ -18,18 +20,23 @@ const tabStorage: KeyValueStorage = {
 };
 
 export function createBrowserServices() {
+  const firebase = createEmulatorClient(initializeApp(EMULATOR_OPTIONS), browserSessionPersistence);
   const services = {
     ...createFakeDevice(),
     storage: tabStorage,
     secureStorage: tabStorage,
     PaymentWebView: PaymentFrame,
-    backend: createBackend(
-      createEmulatorClient(initializeApp(EMULATOR_OPTIONS), browserSessionPersistence),
-    ),
+    backend: createBackend(firebase),
   } satisfies AppServices;
   startPushDelivery(services.push);
 
+  // The emulator would queue updates for a closed page until it stalls every other listener.
+  const disconnect = () => disableNetwork(firebase.firestore);
+  addEventListener('beforeunload', disconnect);
+
   // The screenshot run and the browser console reach the fakes' controls here.
-  Object.assign(globalThis, { petik: services });
+  Object.assign(globalThis, {
+    petik: { ...services, disconnect, setFontScale: createFontScaleControl() },
+  });
   return services;
 }

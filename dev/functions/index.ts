@@ -11,6 +11,7 @@ import { createSmtpSmsSender } from '@/functions/src/services/sms/createSmtpSmsS
 import { systemClock } from '@/functions/src/services/systemClock';
 import type { ServerServices } from '@/functions/src/services/types';
 
+import { createBenchmarkBaseline } from './benchmarkBaseline';
 import { fakePushSender } from './fakePushSender';
 import { createJobEndpoint } from './jobEndpoint';
 
@@ -35,4 +36,8 @@ const services: ServerServices = {
   }),
 };
 
-export = { ...createFunctions(services), devJobs: createJobEndpoint(services) };
+export = {
+  ...createFunctions(services),
+  devJobs: createJobEndpoint(services),
+  benchmarkBaseline: createBenchmarkBaseline(services),
+};

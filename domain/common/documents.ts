@@ -10,6 +10,8 @@ function convertTimestamps(value: unknown): unknown {
   if (typeof value !== 'object' || value === null || value instanceof Date) return value;
   if (Array.isArray(value)) return value.map(convertTimestamps);
   if ('toDate' in value && typeof value.toDate === 'function') return value.toDate();
+  // A field of type reference points to the SDK's cyclic object graph.
+  if ('withConverter' in value && 'path' in value) return { reference: value.path };
   const definedEntries = Object.entries(value).filter(([, field]) => field !== null);
   return Object.fromEntries(definedEntries.map(([key, field]) => [key, convertTimestamps(field)]));
 }

@@ -119,6 +119,9 @@ export function parseFields<T>(
   read: (reader: FieldReader) => T,
 ): ParseResult<T> {
   const problems: FieldProblem[] = [];
-  const value = read(new FieldReader(fields, problems));
+  const reader = new FieldReader(fields, problems);
+  // The server sets it for a fault that only another document reveals, such as a duplicate code.
+  if (fields.isExcluded === true) reader.report('isExcluded', 'See validationErrors.');
+  const value = read(reader);
   return problems.length === 0 ? { isValid: true, value } : { isValid: false, problems };
 }

@@ -4,10 +4,11 @@ import type { MenuItemsById } from '@/domain/menu/types';
 import { estimateWaitMinutes } from '@/domain/orders/pickupTime';
 import type { StoreQueue } from '@/domain/orders/types';
 import type { Store } from '@/domain/stores/types';
-import { MENU_SOURCE, STORES_SOURCE } from '@/services/catalogSources';
+import { getStoreSource, MENU_SOURCE, STORES_SOURCE } from '@/services/catalogSources';
 
 import { usePreferencesStore } from './useAppStores';
 import { useLiveDocument, useLiveQuery } from './useLiveData';
+import { useRuntime } from './useRuntime';
 
 /** Every valid menu item, including those out of season. */
 export function useMenuQuery() {
@@ -24,9 +25,13 @@ export function useStoresQuery() {
   return useLiveQuery(STORES_SOURCE);
 }
 
+/** Listens to this store alone. Until it answers, the saved store list supplies the value. */
 export function useStoreById(storeId: string | undefined): Store | undefined {
-  const { data: stores } = useStoresQuery();
-  return useMemo(() => stores?.find(({ id }) => id === storeId), [stores, storeId]);
+  const { queryClient, liveQueries } = useRuntime();
+  const { data: store } = useLiveDocument(storeId ? getStoreSource(storeId) : undefined);
+  if (store !== undefined) return store ?? undefined;
+  const savedStores = queryClient.getQueryData(liveQueries.getQueryOptions(STORES_SOURCE).queryKey);
+  return savedStores?.find(({ id }) => id === storeId);
 }
 
 /** Undefined until the user has chosen a store: a default could send an order to the wrong one. */

@@ -9,8 +9,10 @@ export interface DocumentSource<T> {
   parse?: (fields: DocumentFields) => ParseResult<T>;
   /** Keeps the result in unencrypted storage, for launch and offline use. */
   isPersisted?: boolean;
-  /** The same for every user: it survives sign-out, and failing to read it counts as offline. */
+  /** The same for every user: it survives sign-out, and is retried without limit. */
   isPublic?: boolean;
+  /** The app counts as offline while this source is disconnected or refused. */
+  isConnectionProbe?: boolean;
 }
 
 export interface QuerySource<T> extends DocumentSource<T> {

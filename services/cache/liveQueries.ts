@@ -9,7 +9,7 @@ const PRIVATE_RETRY_COUNT = 3;
 const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
 
 type Watch<T> = (listener: SourceListener<T>) => Unsubscribe;
-type ReportReachability = (sourceKey: string, isReachable: boolean) => void;
+type ReportReachability = (isReachable: boolean) => void;
 
 /**
  * Backs React Query entries with Firestore listeners. An entry has one listener however many
@@ -25,14 +25,13 @@ export function createLiveQueries(
   function stopListener(queryHash: string) {
     listeners.get(queryHash)?.();
     listeners.delete(queryHash);
-    reportReachability(queryHash, true);
   }
 
   /** Resolves with the first data. Later data goes straight into the cache. */
   function startListener<T>(queryKey: QueryKey, source: DocumentSource<unknown>, watch: Watch<T>) {
     const queryHash = hashKey(queryKey);
     const report = (isReachable: boolean) =>
-      source.isPublic && reportReachability(queryHash, isReachable);
+      source.isConnectionProbe && reportReachability(isReachable);
     let hasData = false;
     listeners.get(queryHash)?.();
 

@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { DAY_MS } from '@/domain/common/time';
+import { STORES_SOURCE } from '@/services/catalogSources';
 import type { KeyValueStorage, Unsubscribe } from '@/services/device/types';
 
 import { deserialize, serialize } from './serialization';
@@ -18,9 +19,15 @@ const PERSONAL_FIELDS = ['customerName'];
 
 export function createQueryClient(): QueryClient {
   // The connection store decides what is offline, so queries and mutations are never paused.
-  return new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
   });
+  // The store list is kept for offline use while no screen reads it.
+  queryClient.setQueryDefaults([STORES_SOURCE.path], { gcTime: Infinity });
+  return queryClient;
 }
 
 export function createQueryPersistence(queryClient: QueryClient, storage: KeyValueStorage) {

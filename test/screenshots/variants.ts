@@ -33,16 +33,25 @@ export type VariantName = keyof typeof VARIANTS;
 function scaleText(scale: number) {
   document.getElementById('text-scale')?.remove();
   if (scale === 1) return;
-  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')]
-    .filter((element) => !element.closest('[role="tablist"]:last-child'))
-    .map((element, index) => {
-      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')].map(
+    (element, index) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.textIndex = String(index);
-      if (fontFamily.includes('ionicons')) return '';
+      // react-native-web keeps the props that limit scaling out of the DOM, so read them from React.
+      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+      let factor = scale;
+      for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+        factor = Math.min(
+          factor,
+          allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale),
+        );
+      }
       const scaledLineHeight =
-        lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * scale}px`;
-      return `[data-text-index="${index}"] { font-size: ${parseFloat(fontSize) * scale}px !important; line-height: ${scaledLineHeight} !important }`;
-    });
+        lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * factor}px`;
+      return `[data-text-index="${index}"] { font-size: ${parseFloat(fontSize) * factor}px !important; line-height: ${scaledLineHeight} !important }`;
+    },
+  );
   document.head.append(
     Object.assign(document.createElement('style'), {
       id: 'text-scale',
@@ -57,6 +66,13 @@ function setLocale(locale: string) {
   dispatchEvent(new Event('languagechange'));
 }
 
+async function waitForIdle(page: Page) {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
+}
+
 /** Returns the function that changes the phone's settings while the app keeps running. */
 export async function createVariantSwitch(page: Page) {
   const session = await page.context().newCDPSession(page);
@@ -64,10 +80,12 @@ export async function createVariantSwitch(page: Page) {
     const { viewport, insets, colorScheme, locale, textScale } = VARIANTS[name];
     await page.emulateMedia({ colorScheme });
     // react-native-web misses the change if a resize renders the app in the same frame.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await waitForIdle(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
     await page.evaluate(setLocale, locale);
+    await page.evaluate((fontScale) => petik.setFontScale(fontScale), textScale);
+    await waitForIdle(page);
     await page.evaluate(scaleText, textScale);
   };
 }

@@ -1,8 +1,16 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { waitUntil } from '@/test/support/waitUntil';
+
 /** Waits for an enabled control on the visible screen, and presses it. */
 export async function press(name: string | RegExp, role = 'button', view = screen): Promise<void> {
-  await userEvent.press(await view.findByRole(role, { name, disabled: false }));
+  const options = { name, disabled: false };
+  // `findByRole` polls on an interval shorter than the query, which starves Firestore's stream.
+  // After a timeout, `getByRole` throws the error that names the control.
+  const control = await waitUntil(() => view.queryByRole(role, options)).catch(() =>
+    view.getByRole(role, options),
+  );
+  await userEvent.press(control);
 }
 
 export function openTab(

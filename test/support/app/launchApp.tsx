@@ -4,6 +4,7 @@ import { render } from '@testing-library/react-native';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import { App } from '@/app/App';
 import { createFakeDevice } from '@/dev/app/createFakeDevice';
@@ -40,6 +41,9 @@ export interface LaunchOptions {
   storeId?: string;
   cart?: CartLine[];
   ports?: Partial<typeof PORTS>;
+  /** Reads another project of the Firestore emulator. */
+  projectId?: string;
+  wrapper?: ComponentType<PropsWithChildren>;
   /** Wraps the backend, to count calls or to lose a response. */
   wrapBackend?(backend: Backend): Backend;
 }
@@ -50,6 +54,7 @@ export async function launchApp({
   user,
   storeId,
   cart,
+  projectId = EMULATOR_OPTIONS.projectId,
   ...options
 }: LaunchOptions = {}) {
   if (storeId)
@@ -57,7 +62,7 @@ export async function launchApp({
   if (cart) createCartStore(device.storage).getState().setLines(cart);
 
   // Auth keys the stored session by the Firebase app's name.
-  const firebaseApp = initializeApp(EMULATOR_OPTIONS, device.id);
+  const firebaseApp = initializeApp({ ...EMULATOR_OPTIONS, projectId }, device.id);
   const persistence = getReactNativePersistence(device.secureStorage);
   const firebase = createEmulatorClient(firebaseApp, persistence, { ...PORTS, ...options.ports });
   const backend = createBackend(firebase);
@@ -65,6 +70,7 @@ export async function launchApp({
 
   const view = render(
     <App services={{ ...device, backend: options.wrapBackend?.(backend) ?? backend }} />,
+    { wrapper: options.wrapper },
   );
 
   async function close() {

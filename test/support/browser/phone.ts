@@ -50,7 +50,7 @@ export async function openPhone({ browser, url }: Preview, options: PhoneOptions
   // Without its sockets, Metro cannot reload the page when a file changes.
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await page.addInitScript((entries) => {
-    if (sessionStorage.length === 0)
+    if (window === top && sessionStorage.length === 0)
       entries.forEach(([key, value]) => sessionStorage.setItem(key, value));
   }, createStorageEntries(options));
   await options.beforeLoad?.(page);
@@ -74,7 +74,13 @@ export async function openPhone({ browser, url }: Preview, options: PhoneOptions
       page.getByText(text).filter({ visible: true }).first().waitFor(),
     setConnected: (isConnected: boolean) =>
       page.evaluate((value) => petik.connectivity.setConnected(value), isConnected),
-    close: () => context.close(),
+    async close() {
+      const termination = page.waitForRequest(/TYPE=terminate/, { timeout: 2000 });
+      await page.evaluate(() => petik.disconnect());
+      // A page that never reached Firestore has no channel to terminate.
+      await Promise.allSettled([termination]);
+      await context.close();
+    },
   };
 }
 
