@@ -21,7 +21,9 @@ export function SwitchRow({ value, onValueChange, isDisabled, ...rowProps }: Swi
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
+          aria-disabled={isDisabled}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}

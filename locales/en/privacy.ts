@@ -37,7 +37,7 @@ export const privacy = {
       paragraphs: [
         'Your data is encrypted with TLS between the app, our servers and our providers, and Google encrypts it in storage. This is not end-to-end encryption: the Petik team that runs the service can read it. A text message is not encrypted on its way to your phone.',
         'We store sign-in codes only as keyed hashes, which are fingerprints that can’t be read without our secret key. The same goes for the numbers and IP addresses that we count to stop abuse.',
-        'On your phone, your sign-in is kept in the system’s secure storage. The copy of the menu, stores and current orders that works offline holds no name, number or birthday, and signing out removes your orders from it.',
+        'On your phone, your sign-in and profile are kept in the system’s secure storage. The menu, stores, your cart, favourites and recent orders are saved for offline use, without your name, number or birthday. Signing out removes your data from the phone.',
       ],
     },
     deletion: {

@@ -39,7 +39,7 @@ export const privacy: typeof english = {
       paragraphs: [
         'Data anda disulitkan dengan TLS antara aplikasi, pelayan kami dan penyedia kami, dan Google menyulitkannya semasa disimpan. Ini bukan penyulitan hujung ke hujung: pasukan Petik yang mengendalikan perkhidmatan ini boleh membacanya. SMS tidak disulitkan semasa dihantar ke telefon anda.',
         'Kod log masuk disimpan hanya sebagai cincangan berkunci, iaitu cap jari digital yang tidak boleh dibaca tanpa kunci rahsia kami. Begitu juga nombor dan alamat IP yang kami kira untuk mencegah penyalahgunaan.',
-        'Pada telefon anda, log masuk disimpan dalam storan selamat sistem. Salinan menu, kedai dan pesanan semasa untuk kegunaan luar talian tidak mengandungi nama, nombor atau tarikh lahir, dan pesanan anda dibuang daripadanya apabila anda log keluar.',
+        'Pada telefon anda, log masuk dan profil disimpan dalam storan selamat sistem. Menu, kedai, troli, kegemaran dan pesanan terkini anda disimpan untuk kegunaan luar talian, tanpa nama, nombor atau tarikh lahir anda. Log keluar akan membuang data anda daripada telefon.',
       ],
     },
     deletion: {

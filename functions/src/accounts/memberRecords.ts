@@ -26,6 +26,7 @@ export const RETAINED_RECORDS: RetainedRecords[] = [
   { collection: 'orders', userIdField: 'handover.staffId' },
   { collection: 'payments', userIdField: 'userId' },
   { collection: 'ledgerEntries', userIdField: 'userId', personalFields: ['note'] },
+  { collection: 'adjustments', userIdField: 'userId', personalFields: ['note', 'problems'] },
   { collection: 'giftCards', userIdField: 'buyerId', personalFields: ['senderName', 'message'] },
   {
     collection: 'giftCards',
