@@ -1,3 +1,10 @@
 import type { ServerFeature } from '@/functions/src/common/feature';
 
-export const operationsFeature: ServerFeature = {};
+import { applyAdjustment } from './applyAdjustment';
+import { reconcileDays } from './reconciliation/reconcileDays';
+import { validationTriggers } from './validationTriggers';
+
+export const operationsFeature: ServerFeature = {
+  triggers: { ...validationTriggers, applyAdjustment },
+  jobs: { reconcileDays },
+};
