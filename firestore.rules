@@ -54,12 +54,32 @@ service cloud.firestore {
         && (isUnchanged('language') || profile.language in ['en', 'ms']);
     }
 
+    function isValidAddOn(addOns, index) {
+      return addOns[index].size() == 2
+        && addOns[index].choiceId.matches('.{1,128}')
+        && addOns[index].qty in [1, 2, 3];
+    }
+
+    // Rules have no loops, so this checks the five add-ons from `index`.
+    function hasValidAddOnsFrom(addOns, index) {
+      let count = addOns.size() - index;
+      return count < 1 || (isValidAddOn(addOns, index)
+        && (count < 2 || isValidAddOn(addOns, index + 1))
+        && (count < 3 || isValidAddOn(addOns, index + 2))
+        && (count < 4 || isValidAddOn(addOns, index + 3))
+        && (count < 5 || isValidAddOn(addOns, index + 4)));
+    }
+
     function isValidFavourite(favourite) {
       return favourite.keys().hasOnly(['itemId', 'sizeCode', 'choiceIds', 'addOns', 'createdAt'])
         && isText(favourite.itemId, 128)
         && isText(favourite.sizeCode, 128)
         && isList(favourite.choiceIds, 30)
-        && isList(favourite.addOns, 30)
+        && favourite.choiceIds.join('').size() <= 30 * 128
+        && isList(favourite.addOns, 15)
+        && hasValidAddOnsFrom(favourite.addOns, 0)
+        && hasValidAddOnsFrom(favourite.addOns, 5)
+        && hasValidAddOnsFrom(favourite.addOns, 10)
         && favourite.createdAt is timestamp;
     }
 
