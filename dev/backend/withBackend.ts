@@ -3,6 +3,8 @@ import { once } from 'node:events';
 
 import { getDevServerUrl, LOOPBACK_HOST, PORTS } from '@/dev/common/addresses';
 import { EMULATOR_ENVIRONMENT } from '@/dev/common/emulatorEnvironment';
+import { createSeedData } from '@/dev/seed/createSeedData';
+import { createCapturedIntent } from '@/dev/seed/payments';
 import { seedEmulators } from '@/dev/seed/seedEmulators';
 import { listJobs } from '@/dev/server/jobs';
 import { startDevServer } from '@/dev/server/startDevServer';
@@ -43,8 +45,9 @@ async function startBackend(
   stoppers.push(await buildDevFunctions({ shouldWatch }));
   stoppers.push(await startEmulators(listenHost));
   await assertFunctionsLoaded();
-  stoppers.push(await startDevServer(listenHost));
-  await seedEmulators(`${getDevServerUrl(publicHost)}/images`);
+  const seedData = createSeedData(new Date(), `${getDevServerUrl(publicHost)}/images`);
+  stoppers.push(await startDevServer(listenHost, seedData.payments.map(createCapturedIntent)));
+  await seedEmulators(seedData);
 }
 
 async function runCommand(command: string, stopSignal: AbortSignal): Promise<number> {

@@ -5,6 +5,7 @@ import { createGiftCards, createReferrals, createVouchers, REWARDS } from './loy
 import { createMembers } from './members';
 import { createMenuItems } from './menu';
 import { createPastOrders } from './pastOrders';
+import { createPayments } from './payments';
 import { STORES } from './stores';
 import { TEST_LOGINS } from './testLogins';
 
@@ -25,6 +26,9 @@ export function createSeedData(now: Date, imageBaseUrl: string) {
     referrals: createReferrals(today),
     giftCards: Object.values(giftCards),
     orders,
+    payments: createPayments(orders, Object.values(giftCards)),
     ledgerEntries: ledger.entries,
   };
 }
+
+export type SeedData = ReturnType<typeof createSeedData>;

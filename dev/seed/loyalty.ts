@@ -71,7 +71,6 @@ export function createReferrals(today: IsoDate): Referral[] {
   ];
 }
 
-/** The fake Airwallex starts empty, so seed charges predate the 7 days that are reconciled. */
 export function createGiftCards(today: IsoDate): { redeemed: GiftCard; unredeemed: GiftCard } {
   const sender = { buyerId: referrer.id, senderName: 'Mei Ling', isGift: true };
   return {
@@ -94,7 +93,7 @@ export function createGiftCards(today: IsoDate): { redeemed: GiftCard; unredeeme
       code: UNREDEEMED_GIFT_CODE,
       amountSen: 2000,
       status: 'issued',
-      createdAt: getStartOfDayFrom(today, -8),
+      createdAt: getStartOfDayFrom(today, -4),
     },
   };
 }

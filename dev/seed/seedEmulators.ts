@@ -1,11 +1,12 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { DEV_PROJECT_ID } from '@/dev/common/addresses';
 import type { Member } from '@/domain/accounts/types';
 import { createFirestore } from '@/functions/src/common/firestore';
 
-import { createSeedData } from './createSeedData';
+import type { SeedData } from './createSeedData';
 
 async function createAuthUser(auth: Auth, { id, phone, role, staffStoreId }: Member) {
   await auth.createUser({ uid: id, phoneNumber: phone });
@@ -13,13 +14,7 @@ async function createAuthUser(auth: Auth, { id, phone, role, staffStoreId }: Mem
   if (role === 'staff') await auth.setCustomUserClaims(id, { role, staffStoreId });
 }
 
-/** Fills the empty emulators. */
-export async function seedEmulators(imageBaseUrl: string): Promise<void> {
-  const app = initializeApp({ projectId: DEV_PROJECT_ID }, 'seed');
-  const firestore = createFirestore(app);
-  const seedData = createSeedData(new Date(), imageBaseUrl);
-  await Promise.all(seedData.users.map((member) => createAuthUser(getAuth(app), member)));
-
+export async function writeSeedDocuments(firestore: Firestore, seedData: SeedData): Promise<void> {
   const batch = firestore.batch();
   for (const [collectionName, documents] of Object.entries(seedData)) {
     for (const document of documents) {
@@ -27,5 +22,14 @@ export async function seedEmulators(imageBaseUrl: string): Promise<void> {
     }
   }
   await batch.commit();
+}
+
+/** Fills the empty emulators. */
+export async function seedEmulators(seedData: SeedData): Promise<void> {
+  const app = initializeApp({ projectId: DEV_PROJECT_ID }, 'seed');
+  const firestore = createFirestore(app);
+  await Promise.all(seedData.users.map((member) => createAuthUser(getAuth(app), member)));
+
+  await writeSeedDocuments(firestore, seedData);
   await deleteApp(app);
 }

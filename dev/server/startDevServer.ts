@@ -3,6 +3,7 @@ import path from 'node:path';
 import express, { type RequestHandler } from 'express';
 
 import { createFakeAirwallex } from '@/dev/airwallex/createFakeAirwallex';
+import type { FakeIntent } from '@/dev/airwallex/resources';
 import { getFunctionsUrl, PORTS } from '@/dev/common/addresses';
 import { startHttpServer } from '@/dev/common/httpServer';
 import { HOUR_MS, SECOND_MS } from '@/domain/common/time';
@@ -25,9 +26,13 @@ const allowCrossOrigin: RequestHandler = (request, response, next) => {
 };
 
 /** Starts the inbox, the fake Airwallex, the SMS gateway and the timers. Returns their stop function. */
-export async function startDevServer(listenHost: string): Promise<() => Promise<void>> {
+export async function startDevServer(
+  listenHost: string,
+  seedIntents: FakeIntent[],
+): Promise<() => Promise<void>> {
   const smsGateway = await startSmsGateway(PORTS.smtp);
   const airwallex = createFakeAirwallex({ clock: systemClock });
+  airwallex.intents.push(...seedIntents);
   const app = express()
     .use(allowCrossOrigin)
     .use('/images', express.static(path.resolve('dev/seed/images'), { maxAge: HOUR_MS }))

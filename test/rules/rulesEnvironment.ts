@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
 import type { Role } from '@/test/support/access/roles';
 import { readProjectFile } from '@/test/support/access/sourceFiles';
+import { createTestServer } from '@/test/support/server';
 
 export const STORE_ID = 'bangsar';
 
@@ -43,8 +42,9 @@ export async function isAllowed(request: Promise<unknown>): Promise<boolean> {
 export async function createRulesEnvironment() {
   // The SDK logs every refused write.
   setLogLevel('silent');
+  const server = await createTestServer();
   const environment = await initializeTestEnvironment({
-    projectId: `demo-rules-${randomUUID().slice(0, 13)}`,
+    projectId: server.projectId,
     firestore: { rules: readProjectFile('firestore.rules') },
   });
   const createClient = (uid: string, claims?: Record<string, string>) =>
@@ -59,16 +59,14 @@ export async function createRulesEnvironment() {
   } satisfies Record<Role, unknown>;
 
   /** Replaces the documents at the given paths, bypassing the rules. Null deletes one. */
-  const writeDocuments = (documentsByPath: Record<string, object | null>) =>
-    environment.withSecurityRulesDisabled((context) => {
-      const firestore = context.firestore();
-      const batch = firestore.batch();
-      for (const [path, fields] of Object.entries(documentsByPath)) {
-        if (fields) batch.set(firestore.doc(path), fields);
-        else batch.delete(firestore.doc(path));
-      }
-      return batch.commit();
-    });
+  async function writeDocuments(documentsByPath: Record<string, object | null>): Promise<void> {
+    const batch = server.firestore.batch();
+    for (const [path, fields] of Object.entries(documentsByPath)) {
+      if (fields) batch.set(server.firestore.doc(path), fields);
+      else batch.delete(server.firestore.doc(path));
+    }
+    await batch.commit();
+  }
 
   const resetProfiles = () =>
     writeDocuments(
@@ -76,7 +74,12 @@ export async function createRulesEnvironment() {
     );
 
   await resetProfiles();
-  return { clients, writeDocuments, resetProfiles, stop: () => environment.cleanup() };
+  return {
+    clients,
+    writeDocuments,
+    resetProfiles,
+    stop: () => Promise.all([environment.cleanup(), server.stop()]),
+  };
 }
 
 export type RulesEnvironment = Awaited<ReturnType<typeof createRulesEnvironment>>;
