@@ -9,7 +9,7 @@ import {
 } from '@/test/support/backend';
 import { openPhone, type Phone } from '@/test/support/browser/phone';
 import { startPreview, type Preview } from '@/test/support/browser/preview';
-import { runCleanups } from '@/test/support/cleanups';
+import { addCleanup, runCleanups } from '@/test/support/cleanups';
 
 /** Covers Metro's first bundle. */
 const TIMEOUT_MS = 600_000;
@@ -44,6 +44,14 @@ async function signUpByPhone(phone: Phone) {
   await phone.press('Create account');
 }
 
+async function approvePayment(phone: Phone) {
+  const button = phone.page
+    .frameLocator('iframe')
+    .getByRole('button', { name: 'Approve payment', disabled: false });
+  // Playwright's click inside a frame needs `Symbol.dispose`, which Jest's sandbox lacks on Node 20.
+  await button.press('Enter');
+}
+
 async function scanCode(phone: Phone, qrPayload: string) {
   await phone.press('Scan pickup');
   await phone.page.waitForFunction(() => petik.camera.viewfinder.isActive);
@@ -56,17 +64,16 @@ test(
     // The store is open 24 hours, so the test passes at any time.
     const store = await createStore();
     const customer = await openPhone(preview, { storeId: store.id });
+    addCleanup(customer.close);
     const staff = await openPhone(preview, { user: await createStaff(store.id) });
+    addCleanup(staff.close);
 
     await addCustomizedDrink(customer);
     await customer.press(/^View cart/);
     await customer.press('Checkout');
     await signUpByPhone(customer);
     await customer.press('Place order, RM16.00');
-    await customer.page
-      .frameLocator('iframe')
-      .getByRole('button', { name: 'Approve payment' })
-      .click();
+    await approvePayment(customer);
     await customer.waitForText('Order received');
 
     await staff.press(/^Start preparing/);
