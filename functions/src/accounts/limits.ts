@@ -30,3 +30,10 @@ export const REFERRAL_CODE_ATTEMPTS: RateLimit = {
   maxCount: 20,
   windowMs: HOUR_MS,
 };
+
+// An ID token outlives the first request by up to an hour, and each request can call Apple.
+export const DELETION_REQUESTS: RateLimit = {
+  name: 'deletionRequests',
+  maxCount: 10,
+  windowMs: HOUR_MS,
+};

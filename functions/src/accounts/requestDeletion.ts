@@ -6,7 +6,10 @@ import { ApiFailure } from '@/domain/api';
 import { requireUid } from '@/functions/src/common/access';
 import { defineCallable } from '@/functions/src/common/feature';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
+import { consumeRateLimit } from '@/functions/src/common/rateLimit';
 import type { ServerServices } from '@/functions/src/services/types';
+
+import { DELETION_REQUESTS } from './limits';
 
 /** Apple requires the deletion to proceed even if its token cannot be revoked. */
 async function revokeAppleToken(services: ServerServices, authorizationCode: string) {
@@ -24,6 +27,7 @@ export const requestDeletion = defineCallable(
     const reference = getCollection(services.firestore, 'users').doc(requireUid(caller));
     const member = await readDocument(reference);
     if (!member) throw new ApiFailure('profileRequired');
+    await consumeRateLimit(services, DELETION_REQUESTS, member.id);
 
     await reference.update({
       deletionRequestedAt: member.deletionRequestedAt ?? services.clock.now(),

@@ -68,3 +68,12 @@ test('keeps the time of the first request when repeated', async () => {
 
   expect(await server.readDocument('users', uid)).toMatchObject({ deletionRequestedAt });
 });
+
+test('the eleventh request in an hour is refused', async () => {
+  const { id } = await server.createMember();
+  for (let count = 0; count < 10; count += 1) await server.call('requestDeletion', id, {});
+
+  await expect(server.call('requestDeletion', id, {})).rejects.toMatchObject({
+    reason: 'rateLimited',
+  });
+});
