@@ -16,6 +16,7 @@ import { useCallable } from '@/hooks/common/useCallable';
 import { useFailureText } from '@/hooks/common/useFailureText';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { useLanguage } from '@/hooks/common/useLanguage';
+import { useProfileReload } from '@/hooks/common/useSessionSync';
 
 import { BirthdayField } from './BirthdayField';
 import { NameField } from './NameField';
@@ -45,6 +46,7 @@ export function SignUpStep({ initialName, onCancel, isCancelling }: SignUpStepPr
     defaultValues: { name: initialName, birthday: '', referralCode: '' },
   });
   const creation = useCallable('createProfile', {
+    onSuccess: useProfileReload(),
     onError(error) {
       if (!isReferralFailure(error)) return;
       setError('referralCode', { message: getFailureText(error) }, { shouldFocus: true });
@@ -63,7 +65,7 @@ export function SignUpStep({ initialName, onCancel, isCancelling }: SignUpStepPr
       )}
       <Button
         label={t('accounts.signUp.submit')}
-        isLoading={creation.isPending || creation.isSuccess}
+        isLoading={creation.isPending}
         disabledReason={isOffline ? t('accounts.offline') : undefined}
         onPress={createProfile}
       />

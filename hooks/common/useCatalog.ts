@@ -41,8 +41,9 @@ export function useSelectedStore(): Store | undefined {
 
 /** How long an order placed now would take at `store`, live. */
 export function useWaitMinutes(store: Store | undefined): number | undefined {
-  const { data: queue } = useLiveDocument<StoreQueue>(
-    store && { path: `storeQueues/${store.id}`, isPublic: true },
+  // A query, because the Firestore emulator can hide a new document from a document listener.
+  const { data: [queue] = [] } = useLiveQuery<StoreQueue>(
+    store && { path: 'storeQueues', where: [['id', '==', store.id]], isPublic: true },
   );
   return store && estimateWaitMinutes(store.prepMinutes, queue?.orderCount ?? 0);
 }

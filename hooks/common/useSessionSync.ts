@@ -13,8 +13,11 @@ export function useSessionSync(): void {
   const { session } = runtime.stores;
   const { auth } = runtime.services.backend;
   const userId = useStore(session, (state) => state.userId);
+  // The Firestore emulator can hide a document's creation from a listener that saw it missing, so
+  // the listener pauses until `useProfileReload` reports the new profile.
+  const isProfileMissing = useStore(session, (state) => state.member === null);
   const { data: member } = useLiveDocument<Member>(
-    userId ? { path: `users/${userId}` } : undefined,
+    userId && !isProfileMissing ? { path: `users/${userId}` } : undefined,
   );
 
   useEffect(
@@ -34,4 +37,13 @@ export function useSessionSync(): void {
     // The tokens would push the stored value past the 2 KB that some iOS versions accept.
     else session.setState({ member: member && { ...member, pushTokens: undefined } });
   }, [auth, member, session, userId]);
+}
+
+/** Returns the function that loads the signed-in user's profile once it has been created. */
+export function useProfileReload(): () => void {
+  const { stores, queryClient } = useRuntime();
+  return () => {
+    queryClient.removeQueries({ queryKey: [`users/${stores.session.getState().userId}`] });
+    stores.session.setState({ member: undefined });
+  };
 }

@@ -3,7 +3,7 @@ import { useLiveQuery, usePagedLiveQuery } from '@/hooks/common/useLiveData';
 import { useMemberId } from '@/hooks/common/useSession';
 import type { QuerySource } from '@/services/backend/sources';
 
-const RECENT_ORDER_COUNT = 5;
+const RECENT_ORDER_COUNT = 3;
 
 function createSource(memberId: string, field: keyof Order, value: unknown): QuerySource<Order> {
   return {

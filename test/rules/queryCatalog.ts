@@ -8,6 +8,7 @@ const RECONCILIATION = 'functions/src/operations/reconciliation';
 
 /** Every filtered or sorted query, by source file. `indexes.test.ts` compares it with the code. */
 export const QUERY_CATALOG: Record<string, QueryShape[]> = {
+  'hooks/common/useCatalog.ts': [['storeQueues', ['id']]],
   'hooks/giftCards/useGiftCards.ts': [
     ['giftCards', ['buyerId', 'status']],
     ['giftCards', ['recipientId', 'status']],

@@ -33,25 +33,22 @@ export type VariantName = keyof typeof VARIANTS;
 function scaleText(scale: number) {
   document.getElementById('text-scale')?.remove();
   if (scale === 1) return;
-  const rules = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')].map(
-    (element, index) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.dataset.textIndex = String(index);
-      // react-native-web keeps the props that limit scaling out of the DOM, so read them from React.
-      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-      let factor = scale;
-      for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
-        const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
-        factor = Math.min(
-          factor,
-          allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale),
-        );
-      }
-      const scaledLineHeight =
-        lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * factor}px`;
-      return `[data-text-index="${index}"] { font-size: ${parseFloat(fontSize) * factor}px !important; line-height: ${scaledLineHeight} !important }`;
-    },
-  );
+  const rules = [
+    ...document.querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] span, input, textarea'),
+  ].map((element, index) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.textIndex = String(index);
+    // react-native-web keeps the props that limit scaling out of the DOM, so read them from React.
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    let factor = scale;
+    for (fiber = fiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      factor = Math.min(factor, allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale));
+    }
+    const scaledLineHeight =
+      lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * factor}px`;
+    return `[data-text-index="${index}"] { font-size: ${parseFloat(fontSize) * factor}px !important; line-height: ${scaledLineHeight} !important }`;
+  });
   document.head.append(
     Object.assign(document.createElement('style'), {
       id: 'text-scale',

@@ -4,6 +4,7 @@ import type { Member } from '@/domain/accounts/types';
 import { ApiFailure } from '@/domain/api';
 import { evaluateReward, evaluateVoucher, type DiscountResult } from '@/domain/loyalty/discounts';
 import { parseReward } from '@/domain/loyalty/parseReward';
+import type { Voucher } from '@/domain/loyalty/types';
 import type { Order, OrderLine } from '@/domain/orders/types';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
 import type { ServerServices } from '@/functions/src/services/types';
@@ -16,6 +17,8 @@ export interface DiscountRequest {
   orderId: string;
   lines: OrderLine[];
   voucherCode?: string;
+  /** What `findVoucherByCode` returned for `voucherCode`. */
+  voucherMatch?: Voucher;
   rewardId?: string;
 }
 
@@ -36,10 +39,9 @@ function requireDiscountSen(result: DiscountResult): number {
 async function prepareVoucherDiscount(
   services: ServerServices,
   transaction: Transaction,
-  { member, orderId, lines }: DiscountRequest,
-  voucherCode: string,
+  { member, orderId, lines, voucherMatch }: DiscountRequest,
 ): Promise<PreparedDiscount> {
-  const voucher = await requireVoucher(services, transaction, member.id, voucherCode);
+  const voucher = await requireVoucher(services, transaction, member.id, voucherMatch);
   const use = { voucher, userId: member.id };
   await assertVoucherUsable(services, transaction, use);
   return {
@@ -73,7 +75,7 @@ export async function prepareDiscount(
 ): Promise<PreparedDiscount> {
   const { voucherCode, rewardId } = request;
   if (voucherCode && rewardId) throw new ApiFailure('oneDiscountOnly');
-  if (voucherCode) return prepareVoucherDiscount(services, transaction, request, voucherCode);
+  if (voucherCode) return prepareVoucherDiscount(services, transaction, request);
   if (rewardId) return prepareRewardDiscount(services, request, rewardId);
   return NO_DISCOUNT;
 }

@@ -54,25 +54,25 @@ export async function findVoucherByCode(
     )
     .limit(MAX_MATCH_COUNT);
   // Many members can hold a voucher with one code, so the first page may lack this member's.
-  const queries = userId ? [matches, matches.where('userId', '==', userId)] : [matches];
-  const pages = await Promise.all(queries.map((query) => query.get()));
-  const snapshots = pages
-    .flatMap((page) => page.docs)
-    .sort((first, second) => first.createTime.toMillis() - second.createTime.toMillis());
+  const { docs } = await matches.get();
+  const mayLackOwnVoucher = userId && docs.length === MAX_MATCH_COUNT;
+  const ownDocs = mayLackOwnVoucher ? (await matches.where('userId', '==', userId).get()).docs : [];
+  const snapshots = [...docs, ...ownDocs].sort(
+    (first, second) => first.createTime.toMillis() - second.createTime.toMillis(),
+  );
 
   return keepValid(snapshots.map((snapshot) => parseVoucher(snapshot.data()))).find(
     (voucher) => voucher.code === normalizedCode && (!voucher.userId || voucher.userId === userId),
   );
 }
 
-/** Returns the voucher that `typedCode` means for `userId`. A wrong code counts against a limit. */
+/** Confirms `match`, the result of `findVoucherByCode`. A wrong code counts against a limit. */
 export async function requireVoucher(
   services: ServerServices,
   transaction: Transaction,
   userId: string,
-  typedCode: string,
+  match: Voucher | undefined,
 ): Promise<Voucher> {
-  const match = await findVoucherByCode(services, userId, typedCode);
   if (!match) {
     // Counted outside `transaction`, which the failure rolls back.
     await consumeRateLimit(services, WRONG_CODE_LIMIT, userId);

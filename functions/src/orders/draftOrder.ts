@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Member } from '@/domain/accounts/types';
 import { calculateSubtotalSen } from '@/domain/cart/linePricing';
 import { calculatePointsEarned, calculateTotals } from '@/domain/cart/totals';
+import type { Voucher } from '@/domain/loyalty/types';
 import type { PlaceOrderRequest } from '@/domain/orders/api';
 import type { Order } from '@/domain/orders/types';
 import { prepareDiscount } from '@/functions/src/loyalty/orderDiscount';
@@ -20,6 +21,7 @@ interface DraftInput {
   member: Member;
   request: PlaceOrderRequest;
   catalog: Catalog;
+  voucherMatch?: Voucher;
 }
 
 export interface OrderDraft {
@@ -31,7 +33,7 @@ export interface OrderDraft {
 export async function draftOrder(
   services: ServerServices,
   transaction: Transaction,
-  { orderId, member, request, catalog }: DraftInput,
+  { orderId, member, request, catalog, voucherMatch }: DraftInput,
 ): Promise<OrderDraft> {
   const now = services.clock.now();
   const pickupAt = request.pickupAt ? new Date(request.pickupAt) : undefined;
@@ -41,7 +43,7 @@ export async function draftOrder(
   const { discountSen, orderFields, reserveVoucher } = await prepareDiscount(
     services,
     transaction,
-    { member, orderId, lines, voucherCode, rewardId },
+    { member, orderId, lines, voucherCode, voucherMatch, rewardId },
   );
   const totals = calculateTotals({
     subtotalSen: calculateSubtotalSen(lines),

@@ -11,6 +11,7 @@ import { defineCallable, type Caller } from '@/functions/src/common/feature';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
 import { checkRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
 import { changeBalance } from '@/functions/src/loyalty/ledger';
+import { findVoucherByCode } from '@/functions/src/loyalty/voucherLookup';
 import { createPaymentRecord } from '@/functions/src/payments/paymentRecord';
 import { createCheckoutUrl } from '@/functions/src/payments/paymentUrls';
 import { createPaymentIntent } from '@/functions/src/payments/startPayment';
@@ -78,20 +79,21 @@ function findOrCreateOrder(services: ServerServices, caller: Caller, request: Pl
   const userId = requireUid(caller);
   const orderId = deriveOrderId(userId, request.requestId);
   return services.firestore.runTransaction(async (transaction) => {
-    const [existingOrder, catalog, pendingOrderCount] = await Promise.all([
+    const [existingOrder, member, catalog, pendingOrderCount, voucherMatch] = await Promise.all([
       readDocument(getOrderReference(services, orderId), transaction),
+      requireMember(services, caller, transaction),
       readCatalog(services, request),
       countPendingOrders(services, userId),
+      request.voucherCode ? findVoucherByCode(services, userId, request.voucherCode) : undefined,
     ]);
     // A retry gets its order even if the store has closed or a limit has been reached since.
     if (existingOrder) return existingOrder;
 
-    const [member, countRequest] = await Promise.all([
-      requireMember(services, caller, transaction),
-      checkRateLimit(services, transaction, PLACE_ORDER_LIMIT, userId),
-    ]);
     if (pendingOrderCount >= MAX_PENDING_ORDER_COUNT) throw new ApiFailure('tooManyPendingOrders');
-    const draft = await draftOrder(services, transaction, { orderId, member, request, catalog });
+    const [countRequest, draft] = await Promise.all([
+      checkRateLimit(services, transaction, PLACE_ORDER_LIMIT, userId),
+      draftOrder(services, transaction, { orderId, member, request, catalog, voucherMatch }),
+    ]);
     countRequest();
     return writeOrder(services, transaction, member, draft);
   });

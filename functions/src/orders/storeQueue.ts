@@ -65,7 +65,9 @@ function getQueueKey(order: Order | undefined): string | undefined {
 export async function refreshQueueOnChange(services: ServerServices, change: DocumentChange) {
   const { before, after } = change as unknown as DocumentChange<Order>;
   const storeId = (after ?? before)?.storeId;
-  if (storeId && getQueueKey(before) !== getQueueKey(after)) {
+  // Starting the first order moves no other.
+  const isFirstStarted = before?.ordersAhead === 0 && after?.status === 'preparing';
+  if (storeId && !isFirstStarted && getQueueKey(before) !== getQueueKey(after)) {
     await refreshStoreQueue(services, storeId);
   }
 }

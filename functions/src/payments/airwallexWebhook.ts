@@ -42,8 +42,15 @@ function recordEvent(
   });
 }
 
+/** These follow every new intent, before any attempt, so there is nothing to retrieve yet. */
+function isCreationEvent({ name, object }: WebhookEvent): boolean {
+  const names = ['payment_intent.created', 'payment_intent.requires_payment_method'];
+  return names.includes(name) && !object.latest_payment_attempt;
+}
+
 /** An event only says what to retrieve: its own status and amount decide nothing. */
 async function handleEvent(services: ServerServices, event: WebhookEvent): Promise<void> {
+  if (isCreationEvent(event)) return;
   const payment = await findPayment(services, event.intentId);
   if (event.name.startsWith('payment_dispute.')) {
     await recordEvent(services, 'disputes', event, payment);
