@@ -47,13 +47,14 @@ async function anonymizeReferral(
   anonymousId: string,
 ) {
   const referrals = getCollection(firestore, 'referrals');
-  const referral = await readDocument(referrals.doc(userId));
-  if (!referral) return;
-  await firestore
-    .batch()
-    .set(referrals.doc(anonymousId), { ...referral, id: anonymousId, referredName: undefined })
-    .delete(referrals.doc(userId))
-    .commit();
+  // The referrer's own deletion can change `referrerId` at the same time.
+  await firestore.runTransaction(async (transaction) => {
+    const referral = await readDocument(referrals.doc(userId), transaction);
+    if (!referral) return;
+    transaction
+      .set(referrals.doc(anonymousId), { ...referral, id: anonymousId, referredName: undefined })
+      .delete(referrals.doc(userId));
+  });
 }
 
 async function removeFromRecords(services: ServerServices, { id, phone }: Member): Promise<void> {

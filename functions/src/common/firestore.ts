@@ -15,6 +15,8 @@ import type { Collections } from '@/domain/collections';
 import { readSnapshot } from '@/domain/common/documents';
 
 const PAGE_SIZE = 100;
+// Five concurrent chunks keep a job near Airwallex's limit of 20 requests a second per endpoint.
+const CHUNK_SIZE = 20;
 
 export function createFirestore(app: App): Firestore {
   const firestore = getFirestore(app);
@@ -56,18 +58,31 @@ export async function* readPages<T>(query: Query<T>): AsyncGenerator<QueryDocume
   }
 }
 
-/** Runs `process` on every match of `query`. A failure is logged and does not stop the others. */
+async function processInSequence<T>(
+  snapshots: QueryDocumentSnapshot<T>[],
+  process: (document: T) => Promise<unknown>,
+): Promise<void> {
+  for (const snapshot of snapshots) {
+    try {
+      await process(snapshot.data());
+    } catch (error) {
+      logger.error(`Processing ${snapshot.ref.path} failed`, error);
+    }
+  }
+}
+
+/**
+ * Runs `process` on every match of `query`. A failure is logged and does not stop the others. The
+ * chunks of a page run concurrently, so the concurrency grows with the backlog, from 1 to 5.
+ */
 export async function processEachDocument<T>(
   query: Query<T>,
   process: (document: T) => Promise<unknown>,
 ): Promise<void> {
   for await (const page of readPages(query)) {
-    for (const snapshot of page) {
-      try {
-        await process(snapshot.data());
-      } catch (error) {
-        logger.error(`Processing ${snapshot.ref.path} failed`, error);
-      }
-    }
+    const chunks = Array.from({ length: Math.ceil(page.length / CHUNK_SIZE) }, (_, index) =>
+      page.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+    );
+    await Promise.all(chunks.map((chunk) => processInSequence(chunk, process)));
   }
 }
