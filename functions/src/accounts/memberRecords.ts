@@ -35,4 +35,5 @@ export const RETAINED_RECORDS: RetainedRecords[] = [
   },
   { collection: 'giftCards', userIdField: 'redeemedBy', personalFields: ['message'] },
   { collection: 'referrals', userIdField: 'referrerId' },
+  { collection: 'users', userIdField: 'referredBy' },
 ];

@@ -163,6 +163,15 @@ describe('the deletion job', () => {
     expect(await server.readDocument('users', friend.id)).toEqual(friend);
   });
 
+  test('removes the uid from a member whom they referred', async () => {
+    const { id: referredId } = await server.createMember({ referredBy: uid });
+
+    await deleteAccount();
+
+    const { referredBy } = await server.readDocument('users', referredId);
+    expect(referredBy).toMatch(/^deleted-/);
+  });
+
   test('waits until an active order is collected', async () => {
     const orderId = await placePaidOrder();
     await deleteAccount();
