@@ -19,9 +19,8 @@ const SEPARATORS = ['', '-', ' '];
  */
 export function listCodeSpellings(typedCode: string): string[] {
   const words = typedCode.match(/[a-z]+|\d+/gi) ?? [];
-  const spellings = SEPARATORS.map((separator) => words.join(separator)).flatMap((spelling) => [
-    spelling.toUpperCase(),
-    spelling.toLowerCase(),
-  ]);
-  return [...new Set([typedCode.trim(), normalizeCode(typedCode), ...spellings])];
+  const trimmedCode = typedCode.trim();
+  const forms = [trimmedCode, ...SEPARATORS.map((separator) => words.join(separator))];
+  const spellings = forms.flatMap((form) => [form.toUpperCase(), form.toLowerCase()]);
+  return [...new Set([trimmedCode, normalizeCode(typedCode), ...spellings])];
 }

@@ -1,9 +1,9 @@
 import { object, string } from 'yup';
 
 import { ApiFailure } from '@/domain/api';
-import { normalizeCode } from '@/domain/common/codes';
 import { MINUTE_MS } from '@/domain/common/time';
 import { MAX_GIFT_INPUT_LENGTH } from '@/domain/giftCards/api';
+import { listCodeSpellings } from '@/domain/loyalty/voucherCodes';
 import { requireMember, requireUid } from '@/functions/src/common/access';
 import { defineCallable } from '@/functions/src/common/feature';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
@@ -21,8 +21,8 @@ const WRONG_CODE_LIMIT: RateLimit = {
 const requestSchema = object({ code: string().defined().max(MAX_GIFT_INPUT_LENGTH) }).noUnknown();
 
 async function findCardReference({ firestore }: ServerServices, typedCode: string) {
-  const cards = getCollection(firestore, 'giftCards').where('code', '==', normalizeCode(typedCode));
-  const { docs } = await cards.limit(1).get();
+  const cards = getCollection(firestore, 'giftCards');
+  const { docs } = await cards.where('code', 'in', listCodeSpellings(typedCode)).limit(1).get();
   return docs[0]?.ref;
 }
 

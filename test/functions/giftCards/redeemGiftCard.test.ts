@@ -36,6 +36,11 @@ test('ignores case, spaces and hyphens', async () => {
   expect(await redeemCode(' abcd-efgh jklm-2345 ')).toEqual({ amountSen: 2000 });
 });
 
+test('finds a card that the operator created with a lower-case code', async () => {
+  await server.firestore.doc('giftCards/card').update({ code: CODE.toLowerCase() });
+  expect(await redeemCode('ABCD-EFGH-JKLM-2345')).toEqual({ amountSen: 2000 });
+});
+
 test.each(['ZZZZZZZZZZZZZZZZ', 'ABCD', ''])('"%s" is not valid', async (code) => {
   await expectFailure(code, 'giftCodeNotValid');
 });
