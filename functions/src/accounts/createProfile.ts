@@ -1,11 +1,11 @@
 import { normalizeName } from '@/domain/accounts/name';
 import { newProfileSchema } from '@/domain/accounts/schemas';
 import { ApiFailure } from '@/domain/api';
-import { normalizeCode } from '@/domain/common/codes';
 import { requireUid } from '@/functions/src/common/access';
 import { defineCallable } from '@/functions/src/common/feature';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
 import { consumeRateLimit } from '@/functions/src/common/rateLimit';
+import { listIdentities } from '@/functions/src/loyalty/loyaltyHistory';
 import { prepareReferral } from '@/functions/src/loyalty/referrals';
 
 import { findAuthUser } from './authUsers';
@@ -18,17 +18,18 @@ export const createProfile = defineCallable(newProfileSchema, async (services, c
   const now = services.clock.now();
   const name = normalizeName(request.name);
   const birthdayFields = request.birthday ? createBirthdayFields(request.birthday, now) : {};
-  const referralCode = normalizeCode(request.referralCode ?? '') || undefined;
+  const referralCode = request.referralCode?.trim();
 
   // An ID token stays valid for up to an hour after its Auth user is disabled or deleted.
   const authUser = await findAuthUser(services, { uid: userId });
   if (!authUser || authUser.disabled) throw new ApiFailure('accountDisabled');
   if (referralCode) await consumeRateLimit(services, REFERRAL_CODE_ATTEMPTS, userId);
 
+  const newMember = { userId, name, referralCode, identities: listIdentities(authUser) };
   const reference = getCollection(services.firestore, 'users').doc(userId);
   await services.firestore.runTransaction(async (transaction) => {
     if (await readDocument(reference, transaction)) return;
-    const referral = await prepareReferral(services, transaction, { userId, name, referralCode });
+    const referral = await prepareReferral(services, transaction, newMember);
 
     referral.write();
     transaction.create(reference, {

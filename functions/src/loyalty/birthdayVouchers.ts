@@ -11,7 +11,7 @@ import { getCollection, processEachDocument } from '@/functions/src/common/fires
 import type { ServerServices } from '@/functions/src/services/types';
 
 import { issueVoucher } from './issueVoucher';
-import { readLoyaltyHistories, readNextBirthdayVoucherAt } from './loyaltyHistory';
+import { fetchIdentities, readLoyaltyHistories, readNextBirthdayVoucherAt } from './loyaltyHistory';
 
 async function issueBirthdayVoucher(services: ServerServices, member: Member, today: IsoDate) {
   const voucherDate = member.birthday && findDueVoucherDate(member.birthday, today);
@@ -22,7 +22,7 @@ async function issueBirthdayVoucher(services: ServerServices, member: Member, to
 
   // Six of a member's seven runs end here, without an Auth request or a transaction.
   if (isTooEarly(await readNextBirthdayVoucherAt(services, member.id))) return;
-  const histories = await readLoyaltyHistories(services, member);
+  const histories = await readLoyaltyHistories(services, await fetchIdentities(services, member));
   if (histories.some((history) => isTooEarly(history.nextBirthdayVoucherAt))) return;
 
   await services.firestore.runTransaction(async (transaction) => {

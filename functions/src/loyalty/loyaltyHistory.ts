@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Member } from '@/domain/accounts/types';
@@ -5,6 +6,7 @@ import { keepValid } from '@/domain/common/parsing';
 import { addMilliseconds, DAY_MS } from '@/domain/common/time';
 import { MIN_DAYS_BETWEEN_BIRTHDAY_VOUCHERS } from '@/domain/loyalty/birthday';
 import { parseVoucher } from '@/domain/loyalty/parseVoucher';
+import { findAuthUser } from '@/functions/src/accounts/authUsers';
 import { getTypedCollection, readDocument } from '@/functions/src/common/firestore';
 import { createKeyedHash } from '@/functions/src/common/hashing';
 import type { ServerServices } from '@/functions/src/services/types';
@@ -20,29 +22,34 @@ interface LoyaltyHistory {
   nextBirthdayVoucherAt?: Date;
 }
 
-type MemberIdentity = Pick<Member, 'id' | 'phone'>;
+type SignInMethods = Partial<Pick<UserRecord, 'phoneNumber' | 'providerData'>>;
 
-/** Returns one reference for the member's phone number and one per Apple or Google account. */
-async function listHistoryReferences(services: ServerServices, member: MemberIdentity) {
-  const { users } = await services.auth.getUsers([{ uid: member.id }]);
-  const identities = users
-    .flatMap((user) => user.providerData)
-    .map(({ providerId, uid }) => `${providerId}:${uid}`);
-  if (member.phone) identities.push(`phone:${member.phone}`);
-
-  const histories = getTypedCollection<LoyaltyHistory>(services.firestore, 'loyaltyHistory');
-  return [...new Set(identities)].map((identity) =>
-    histories.doc(createKeyedHash(services, 'loyaltyHistory', identity)),
-  );
+/** Returns one identity for the phone number and one per Apple or Google account. */
+export function listIdentities({ phoneNumber, providerData = [] }: SignInMethods): string[] {
+  const identities = providerData.map(({ providerId, uid }) => `${providerId}:${uid}`);
+  if (phoneNumber) identities.push(`phone:${phoneNumber}`);
+  return [...new Set(identities)];
 }
 
-/** Reads what deleted accounts with any of the member's identities left behind. */
+/** Makes a request to Firebase Auth, so it must not be called inside a transaction. */
+export async function fetchIdentities(services: ServerServices, member: Member): Promise<string[]> {
+  const authUser = await findAuthUser(services, { uid: member.id });
+  return listIdentities({ phoneNumber: member.phone, providerData: authUser?.providerData });
+}
+
+function getHistoryReference(services: ServerServices, identity: string) {
+  const histories = getTypedCollection<LoyaltyHistory>(services.firestore, 'loyaltyHistory');
+  return histories.doc(createKeyedHash(services, 'loyaltyHistory', identity));
+}
+
+/** Reads the histories of deleted accounts that had any of `identities`. */
 export async function readLoyaltyHistories(
   services: ServerServices,
-  member: MemberIdentity,
+  identities: string[],
 ): Promise<LoyaltyHistory[]> {
-  const references = await listHistoryReferences(services, member);
-  const histories = await Promise.all(references.map((reference) => readDocument(reference)));
+  const histories = await Promise.all(
+    identities.map((identity) => readDocument(getHistoryReference(services, identity))),
+  );
   return histories.filter((history) => history !== undefined);
 }
 
@@ -76,6 +83,7 @@ export async function rememberLoyaltyHistory(
     wasReferred: member.referredBy ? true : undefined,
     nextBirthdayVoucherAt,
   };
-  const references = await listHistoryReferences(services, member);
-  await Promise.all(references.map((reference) => reference.set(history, { merge: true })));
+  for (const identity of await fetchIdentities(services, member)) {
+    await getHistoryReference(services, identity).set(history, { merge: true });
+  }
 }

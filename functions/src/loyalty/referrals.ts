@@ -6,19 +6,21 @@ import { normalizeCode } from '@/domain/common/codes';
 import { getFirstName } from '@/domain/loyalty/firstName';
 import { REFERRAL_VOUCHER_SEN, REFERRAL_VOUCHER_VALID_DAYS } from '@/domain/loyalty/referrals';
 import type { Referral } from '@/domain/loyalty/types';
+import { listCodeSpellings } from '@/domain/loyalty/voucherCodes';
 import { readActiveMember } from '@/functions/src/common/access';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
 import { generateCode } from '@/functions/src/common/hashing';
 import type { ServerServices } from '@/functions/src/services/types';
 
 import { issueVoucher } from './issueVoucher';
-import { readLoyaltyHistories } from './loyaltyHistory';
+import { listIdentities, readLoyaltyHistories } from './loyaltyHistory';
 
 const REFERRAL_CODE_LENGTH = 8;
 
 interface NewMember {
   userId: string;
   name: string;
+  identities: string[];
   /** The code that the new member typed. */
   referralCode?: string;
 }
@@ -48,8 +50,11 @@ function createReferral(
 }
 
 async function findCodeOwner({ firestore }: ServerServices, code: string) {
-  const owners = getCollection(firestore, 'users').where('referralCode', '==', code);
-  const { docs } = await owners.limit(1).get();
+  const members = getCollection(firestore, 'users');
+  const { docs } = await members
+    .where('referralCode', 'in', listCodeSpellings(code))
+    .limit(1)
+    .get();
   return docs[0]?.data();
 }
 
@@ -60,9 +65,9 @@ async function generateUniqueCode(services: ServerServices): Promise<string> {
 
 async function wasReferredBeforeDeletion(
   services: ServerServices,
-  member: Pick<Member, 'id' | 'phone'>,
+  identities: string[],
 ): Promise<boolean> {
-  const histories = await readLoyaltyHistories(services, member);
+  const histories = await readLoyaltyHistories(services, identities);
   return histories.some((history) => history.wasReferred);
 }
 
@@ -76,17 +81,16 @@ async function hasCollectedOrder({ firestore }: ServerServices, userId: string):
 export async function prepareReferral(
   services: ServerServices,
   transaction: Transaction,
-  { userId, name, referralCode = '' }: NewMember,
+  { userId, name, identities, referralCode = '' }: NewMember,
 ): Promise<PreparedReferral> {
   const ownReferralCode = await generateUniqueCode(services);
-  const typedCode = normalizeCode(referralCode);
-  if (!typedCode) return { ownReferralCode, write: () => {} };
+  if (!normalizeCode(referralCode)) return { ownReferralCode, write: () => {} };
 
   const reference = getReferralReference(services, userId);
   const [referrer, existingReferral, wasReferred] = await Promise.all([
-    findCodeOwner(services, typedCode),
+    findCodeOwner(services, referralCode),
     readDocument(reference, transaction),
-    wasReferredBeforeDeletion(services, { id: userId }),
+    wasReferredBeforeDeletion(services, identities),
   ]);
   if (!referrer || referrer.deletionRequestedAt) throw new ApiFailure('referralCodeNotFound');
   if (referrer.id === userId) throw new ApiFailure('ownReferralCode');
@@ -116,8 +120,8 @@ export async function prepareReferralReward(
 
   const [referrer, wasReferred] = await Promise.all([
     readActiveMember(services, referrerId, transaction),
-    // Checked again, because the member may have linked an earlier identity since signing up.
-    wasReferredBeforeDeletion(services, member),
+    // Checked again, because the member may have linked an earlier number since signing up.
+    wasReferredBeforeDeletion(services, listIdentities({ phoneNumber: member.phone })),
   ]);
   if (wasReferred) return () => {};
 

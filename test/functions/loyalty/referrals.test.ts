@@ -1,10 +1,9 @@
 import type { Member } from '@/domain/accounts/types';
+import { PHONE, receiveCode } from '@/test/functions/accounts/signInCodes';
 import { createTestServer, type TestServer } from '@/test/support/server';
 
 import { deleteAccount } from './deleteAccount';
 import { createOrderSteps, type OrderSteps } from './orderSteps';
-
-const PHONE = '+60123456789';
 
 let server: TestServer;
 let steps: OrderSteps;
@@ -43,6 +42,12 @@ describe('signing up', () => {
     const { referralCode } = await server.readDocument('users', userId);
     const friendId = await signUp(referralCode);
     expect(await server.readDocument('users', friendId)).toMatchObject({ referredBy: userId });
+  });
+
+  test('finds a code that the operator typed with a hyphen', async () => {
+    const { id: referredBy } = await server.createMember({ referralCode: 'mei-88' });
+    const userId = await signUp('MEI88');
+    expect(await server.readDocument('users', userId)).toMatchObject({ referredBy });
   });
 
   test('refuses an unknown code', async () => {
@@ -93,6 +98,13 @@ describe('the reward', () => {
     expect(await listVoucherOwnerIds()).toEqual([referrer.id, member.id].sort());
   });
 
+  test('is issued while Firebase Auth is unavailable', async () => {
+    const userId = await signUp('AINA2345');
+    jest.spyOn(server.auth, 'getUsers').mockRejectedValue(new Error('Auth is unavailable'));
+    await steps.collectNewOrder(userId);
+    expect(await listVoucherOwnerIds()).toEqual([referrer.id, userId].sort());
+  });
+
   test('skips a referrer who has asked for deletion', async () => {
     const userId = await signUp('AINA2345');
     await server.call('requestDeletion', referrer.id, {});
@@ -114,7 +126,7 @@ describe('after a referred account is deleted', () => {
 
   test('an account that links its number later earns no reward', async () => {
     const userId = await signUp('AINA2345');
-    await server.auth.updateUser(userId, { phoneNumber: PHONE });
+    await server.call('linkPhone', userId, { phone: PHONE, code: await receiveCode(server) });
     await steps.collectNewOrder(userId);
     expect(await listVoucherOwnerIds()).toEqual([referrer.id]);
   });
