@@ -15,6 +15,8 @@ export interface Voucher {
   /** For a public code: the most orders that may use it, across all members. */
   totalLimit?: number;
   usedOrderId?: string;
+  /** For a personal `promo` voucher: the member who was told of it. Written by the server. */
+  notifiedUserId?: string;
   source: 'promo' | 'birthday' | 'referral';
 }
 
