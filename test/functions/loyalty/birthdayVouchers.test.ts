@@ -44,6 +44,17 @@ test('issues a free drink that is valid for 7 days from 00:00 Malaysian time', a
   ]);
 });
 
+test.each([new Date('1990-07-15T00:00:00+08:00'), ' 1990-07-15 '])(
+  'issues the treat for the birthday %j, entered in the console',
+  async (birthday) => {
+    const { id } = await server.createMember();
+    await server.firestore.doc(`users/${id}`).update({ birthday });
+    await server.runTriggers();
+    await runJobOn('2027-07-15');
+    expect(await listVoucherDates()).toEqual(['2027-07-15']);
+  },
+);
+
 test('notifies the member', async () => {
   const member = await createMemberBornOn('1990-07-15');
   await runJobOn('2027-07-15');
