@@ -17,8 +17,8 @@ describe('parseMessages', () => {
     (entry) => expect(parseOne(entry)).toEqual([{ from: 'support', text: 'Hello', at: NOW }]),
   );
 
-  it('reads the uid of the ticket’s owner as the member', () => {
-    expect(parseOne({ from: 'aina', text: 'Hello' })).toMatchObject([{ from: 'member' }]);
+  it.each(['aina', 'Member', 'user', 'customer '])('reads the sender %j as the member', (from) => {
+    expect(parseOne({ from, text: 'Hello' })).toMatchObject([{ from: 'member' }]);
   });
 
   it.each([null, 7, ' ', { from: 'support' }])('drops %j, which has no text', (entry) => {

@@ -7,6 +7,13 @@ interface StoredThread {
   messages?: unknown;
 }
 
+const MEMBER_SENDERS = ['member', 'user', 'customer'];
+
+function isFromMember(from: unknown, userId: unknown): boolean {
+  if (typeof from !== 'string') return false;
+  return from === userId || MEMBER_SENDERS.includes(from.trim().toLowerCase());
+}
+
 /**
  * Returns a ticket's messages, tolerating what an operator may add in the console: a bare string
  * or any other sender is a reply from support, a missing `at` is `now`, and a blank is dropped.
@@ -18,7 +25,7 @@ export function parseMessages({ userId, messages }: StoredThread, now: Date): Su
     const { from, text, at, requestId } = fields;
     if (typeof text !== 'string' || !text.trim()) return [];
     return {
-      from: from === 'member' || from === userId ? 'member' : 'support',
+      from: isFromMember(from, userId) ? 'member' : 'support',
       text: text.trim(),
       at: at instanceof Date ? at : now,
       ...(typeof requestId === 'string' && { requestId }),

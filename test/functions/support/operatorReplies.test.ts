@@ -99,3 +99,15 @@ it('adds updatedAt, which orders the list, to a ticket that lacks it', async () 
 
   expect(await readTicket()).toMatchObject({ updatedAt: server.clock.now() });
 });
+
+it('closes a ticket whose status is typed as "Closed "', async () => {
+  await editInConsole({ status: 'Closed ' });
+
+  expect(await readTicket()).toMatchObject({ status: 'closed', needsReply: false });
+});
+
+it.each(['users/aina', 60123456789])('skips a ticket whose userId is %j', async (malformedId) => {
+  await editInConsole({ userId: malformedId, reply: 'Hi Aina' });
+
+  expect(await server.readDocuments('notifications')).toEqual([]);
+});
