@@ -26,3 +26,11 @@ test.each([
 test('an empty search lists every store alphabetically', () => {
   expect(searchNames('')).toEqual(['Petik Bangsar', 'Petik Gurney', 'Petik Ipoh', 'Petik Jonker']);
 });
+
+test.each([
+  ['shah alam', { name: 'Petik Shah Alam', state: 'Selangor' }],
+  ['Kuala Lumpur', { name: 'Petik Sentral', state: 'KL' }],
+  ['KL', { name: 'Petik Park', address: '3 Jalan Penang, 50450 Kuala Lumpur' }],
+])('the search "%s" finds %j', (searchText, store) => {
+  expect(listStoresByName([store], searchText)).toEqual([{ store }]);
+});

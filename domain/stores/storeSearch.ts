@@ -18,15 +18,21 @@ function normalizeText(text: string): string {
   return text.toLowerCase().replace(/[\s.,-]/g, '');
 }
 
+/** `search` has no separators, so it is compared with the name from each word onwards. */
+function matchesName(name: string, search: string): boolean {
+  const words = name.split(/[\s-]+/).map(normalizeText);
+  return words.some((_, index) => words.slice(index).join('').startsWith(search));
+}
+
 function matchesSearch(store: Store, search: string): boolean {
   const state = normalizeText(store.state ?? store.address);
-  const otherNames = STATE_NAMES.find((names) =>
-    names.some((name) => name.length > 2 && state.includes(name)),
-  );
+  const otherNames = STATE_NAMES.filter((names) =>
+    names.some((name) => name === state || (name.length > 2 && state.includes(name))),
+  ).flat();
   return (
     state.includes(search) ||
-    ` ${store.name.toLowerCase()}`.includes(` ${search}`) ||
-    (otherNames?.some((name) => name.startsWith(search)) ?? false)
+    matchesName(store.name, search) ||
+    otherNames.some((name) => name.startsWith(search))
   );
 }
 
