@@ -18,8 +18,9 @@ export interface SmtpConfig {
 }
 
 /** Nodemailer's messages quote the server's reply, which can contain the phone number. */
-function redactError(error: { code?: string; responseCode?: number }): never {
-  throw new Error(`SMTP delivery failed with code ${error.code} and reply ${error.responseCode}`);
+function redactError({ code, responseCode }: { code?: string; responseCode?: number }): never {
+  const error = new Error(`SMTP delivery failed with code ${code} and reply ${responseCode}`);
+  throw Object.assign(error, { code });
 }
 
 /** Sends SMS through an email-to-SMS gateway. */
