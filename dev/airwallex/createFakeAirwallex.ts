@@ -59,5 +59,3 @@ export function createFakeAirwallex({ clock, hangDurationMs = 0 }: FakeAirwallex
 
   return { ...store, ...webhookQueue, faults, router, getLoginCount: accessTokens.getLoginCount };
 }
-
-export type FakeAirwallex = ReturnType<typeof createFakeAirwallex>;

@@ -4,7 +4,7 @@ import { isInSeason, isSeasonal } from './availability';
 import { DIETARY_TAGS, type DietaryTag, type MenuItem, type Size } from './types';
 
 /** Every item with seasonal dates is listed here, in addition to its own category. */
-export const SEASONAL_CATEGORY = 'Seasonal';
+const SEASONAL_CATEGORY = 'Seasonal';
 
 export interface MenuFilter {
   query: string;

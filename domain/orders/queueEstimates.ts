@@ -21,7 +21,7 @@ export function estimateReadyTime(
 }
 
 /** `prepMinutes` before the pickup time, but not before `paidAt`. */
-export function calculateDueTime({ pickupAt, prepMinutes = 0 }: QueuedOrder, paidAt: Date): Date {
+function calculateDueTime({ pickupAt, prepMinutes = 0 }: QueuedOrder, paidAt: Date): Date {
   const startAt = pickupAt ? addMilliseconds(pickupAt, -prepMinutes * MINUTE_MS) : paidAt;
   return startAt > paidAt ? startAt : paidAt;
 }

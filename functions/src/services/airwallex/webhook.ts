@@ -1,6 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 
 import { object, string } from 'yup';
+
+import { isSameSecret } from '@/functions/src/common/secretComparison';
 
 import type { PaymentGateway, WebhookEvent } from './types';
 
@@ -20,11 +22,8 @@ const envelopeSchema = object({
  */
 function hasValidSignature(secret: string, { rawBody, timestamp, signature }: WebhookRequest) {
   if (!timestamp || !signature) return false;
-  const expected = Buffer.from(
-    createHmac('sha256', secret).update(timestamp).update(rawBody).digest('hex'),
-  );
-  const received = Buffer.from(signature);
-  return received.length === expected.length && timingSafeEqual(received, expected);
+  const expected = createHmac('sha256', secret).update(timestamp).update(rawBody).digest('hex');
+  return isSameSecret(signature, expected);
 }
 
 function parseEnvelope(rawBody: Buffer) {
