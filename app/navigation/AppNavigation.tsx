@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { PushCoordinator } from '@/components/notifications/PushCoordinator';
 import { PaymentCoordinator } from '@/components/payments/PaymentCoordinator';
-
+import { NewOrderAlert } from '@/components/staff/NewOrderAlert';
 import { useStaffStoreId } from '@/hooks/common/useSession';
 import { useNavigationTheme } from '@/hooks/theme/useNavigationTheme';
 
@@ -16,7 +16,8 @@ const STAFF_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'StaffQueue' 
 export function AppNavigation() {
   const navigation = useNavigationContainerRef<RootRoutes>();
   const [isReady, setIsReady] = useState(false);
-  const isStaff = useStaffStoreId() !== undefined;
+  const staffStoreId = useStaffStoreId();
+  const isStaff = staffStoreId !== undefined;
   const wasStaff = useRef(isStaff);
 
   useEffect(() => {
@@ -35,6 +36,7 @@ export function AppNavigation() {
       <RootStack />
       {isReady && <PushCoordinator />}
       {isReady && <PaymentCoordinator />}
+      {isStaff && <NewOrderAlert key={staffStoreId} />}
     </NavigationContainer>
   );
 }

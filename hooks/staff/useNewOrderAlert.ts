@@ -2,18 +2,23 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { createQueueEntry, type QueueEntry, type QueueOrder } from '@/domain/staff/queue';
+import { createQueueEntry, type QueueEntry } from '@/domain/staff/queue';
+import { useNow } from '@/hooks/common/useNow';
 import { useServices } from '@/hooks/common/useRuntime';
 import { playHaptic } from '@/services/haptics';
+
+import { QUEUE_TICK_MS, useQueueOrders } from './useQueueOrders';
 
 function getAlertKey({ id, isDue }: QueueEntry): string {
   return `${id}:${isDue}`;
 }
 
-/** Alerts staff when a paid order arrives or comes due. The first `orders` are not announced. */
-export function useNewOrderAlert(orders: QueueOrder[] | undefined, now: Date): void {
+/** Alerts staff when a paid order arrives or comes due. Orders at launch are not announced. */
+export function useNewOrderAlert(): void {
   const { t } = useTranslation();
   const { sound } = useServices();
+  const { data: orders } = useQueueOrders();
+  const now = useNow(QUEUE_TICK_MS);
   const knownKeys = useRef<Set<string>>(undefined);
 
   useEffect(() => {

@@ -6,12 +6,11 @@ import { useNow } from '@/hooks/common/useNow';
 import { useServices } from '@/hooks/common/useRuntime';
 
 import { useAdvanceOrder } from './useAdvanceOrder';
-import { useNewOrderAlert } from './useNewOrderAlert';
 import { QUEUE_TICK_MS, useQueueOrders } from './useQueueOrders';
 
 export type QueueConnection = 'connecting' | 'live' | 'disconnected';
 
-/** The live queue. While mounted, it keeps the screen awake and alerts staff to new orders. */
+/** The live queue. While mounted, it keeps the screen awake. */
 export function useQueue() {
   const { backend, display } = useServices();
   const query = useQueueOrders();
@@ -20,7 +19,6 @@ export function useQueue() {
   const { requestedStatuses, advanceOrder } = useAdvanceOrder();
   const orders = query.data;
 
-  useNewOrderAlert(orders, now);
   useEffect(() => display.keepAwake(), [display]);
 
   const columns = useMemo(

@@ -38,6 +38,16 @@ test('a new order plays one sound and haptic, and the orders at launch play none
   expect(playHaptic).toHaveBeenCalledTimes(1);
 });
 
+test('a new order plays a sound while staff are in the customer tabs', async () => {
+  const { store, staff, member } = await createCounter();
+  const { device } = await launchQueue(staff);
+  await press('Profile and customer app');
+
+  await createOrder({ member, storeId: store.id });
+
+  await waitFor(() => expect(device.sound.playCount).toBe(1));
+});
+
 test('a scheduled order shows its pickup time in the Paid column', async () => {
   const { pickupAt } = await launchWithScheduledOrder();
 

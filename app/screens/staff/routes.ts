@@ -13,7 +13,7 @@ export type StaffRoutes = {
 };
 
 export const staffRoutes: RouteTable<StaffRoutes> = {
-  // A swipe towards the Paid column must not close the queue and silence its alerts.
+  // A swipe towards the Paid column must not close the queue.
   StaffQueue: { component: StaffQueueScreen, access: 'staff', options: { gestureEnabled: false } },
   StaffScanner: {
     component: ScannerScreen,
