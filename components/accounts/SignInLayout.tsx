@@ -9,7 +9,7 @@ import { Illustration } from '@/components/common/Illustration';
 import { Logo } from '@/components/common/Logo';
 import { Screen } from '@/components/common/Screen';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
-import { useIsKeyboardVisible } from '@/hooks/accounts/useIsKeyboardVisible';
+import { useIsKeyboardVisible } from '@/hooks/common/useIsKeyboardVisible';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
 
 /** The height that the phone step needs below its illustration. */

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 
@@ -7,7 +8,7 @@ import { KeyboardAvoidingArea } from './KeyboardAvoidingArea';
 
 interface ModalLayerProps {
   isVisible: boolean;
-  /** Called for the scrim, Android's back button and VoiceOver's escape gesture. */
+  /** Called for the scrim, Android's back button, VoiceOver's escape gesture and navigation. */
   onDismiss: () => void;
   position: 'center' | 'bottom';
   bottomInset?: number;
@@ -17,6 +18,19 @@ interface ModalLayerProps {
 /** A native modal, because a JavaScript portal neither covers native screens nor traps focus. */
 export function ModalLayer({ isVisible, onDismiss, position, ...props }: ModalLayerProps) {
   const styles = useStyles();
+  const navigation = useNavigation();
+
+  // A modal stays above the screen that a tapped push or a paid order opens.
+  useEffect(
+    () => (isVisible ? navigation.addListener('blur', onDismiss) : undefined),
+    [isVisible, navigation, onDismiss],
+  );
+
+  // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Modal
       visible={isVisible}

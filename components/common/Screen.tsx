@@ -1,13 +1,8 @@
-import type { ReactNode, Ref } from 'react';
-import {
-  ScrollView,
-  View,
-  type ScrollViewProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useScrollToFocusedInput } from '@/hooks/common/useScrollToFocusedInput';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useBottomInset } from '@/hooks/theme/useBottomInset';
 
@@ -26,8 +21,7 @@ interface ScreenProps extends Pick<ScreenHeaderProps, 'navigationIcon' | 'onNavi
   /** `fixed` neither scrolls nor pads, for a body that is a list. */
   body?: 'scroll' | 'fixed';
   contentStyle?: StyleProp<ViewStyle>;
-  refreshControl?: ScrollViewProps['refreshControl'];
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   /** Stays below the body and above the keyboard. */
   footer?: ReactNode;
   /** Absolutely positioned content over the body. */
@@ -35,9 +29,12 @@ interface ScreenProps extends Pick<ScreenHeaderProps, 'navigationIcon' | 'onNavi
 }
 
 export function Screen(props: ScreenProps) {
-  const { children, title, header, footer, scrollRef, background = 'background' } = props;
+  const { children, title, header, footer, background = 'background' } = props;
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollRef = props.scrollRef ?? defaultScrollRef;
+  const focusScrollProps = useScrollToFocusedInput(scrollRef);
   const contentPaddingBottom = spacing.xxl + (footer ? 0 : bottomInset);
 
   return (
@@ -58,9 +55,10 @@ export function Screen(props: ScreenProps) {
             <View style={[styles.fill, props.contentStyle]}>{children}</View>
           ) : (
             <ScrollView
+              {...focusScrollProps}
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
-              refreshControl={props.refreshControl}
+
               contentContainerStyle={[
                 styles.content,
                 { paddingBottom: contentPaddingBottom },

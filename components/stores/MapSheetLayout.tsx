@@ -4,6 +4,7 @@ import { LayoutAnimation, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/common/useIsKeyboardVisible';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useReducedMotion } from '@/hooks/theme/useReducedMotion';
 
@@ -11,7 +12,7 @@ interface MapSheetLayoutProps {
   map: ReactNode;
   /** Buttons along the top of the map. */
   controls: ReactNode;
-  /** Gives the sheet the full height, as the keyboard needs. */
+  /** Gives the sheet the full height, as an open keyboard also does. */
   shouldExpand: boolean;
   children: ReactNode;
 }
@@ -23,7 +24,8 @@ export function MapSheetLayout({ map, controls, shouldExpand, children }: MapShe
   const { top } = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
   const [isExpandedByUser, setIsExpandedByUser] = useState(false);
-  const isExpanded = isExpandedByUser || shouldExpand;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isExpanded = isExpandedByUser || shouldExpand || isKeyboardVisible;
   const controlsHeight = top + MIN_TOUCH_SIZE + 2 * spacing.sm;
 
   function toggleHeight() {

@@ -44,6 +44,18 @@ async function receiveSupportReply(member: { id: string }, token: string) {
   return waitUntilPushed(token);
 }
 
+test('tapping a push closes the sheet that would cover its screen', async () => {
+  const { member, push } = await launchRegisteredApp();
+  await openTab('Profile');
+  await press(/^Language/);
+  await screen.findByText('Same as my phone');
+
+  push.tap(await receiveSupportReply(member, push.token));
+
+  await screen.findByText(REPLY);
+  expect(screen.queryByText('Same as my phone', { includeHiddenElements: true })).toBeNull();
+});
+
 describe('permission', () => {
   async function launchWithPendingOrder(device = createDevice()) {
     const [member, store] = await Promise.all([createMember(), createStore()]);

@@ -14,7 +14,6 @@ import { TopicPicker } from '@/components/support/TopicPicker';
 import { MAX_MESSAGE_LENGTH } from '@/domain/support/api';
 import { useFailureText } from '@/hooks/common/useFailureText';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
-import { useScrollToEndOnKeyboard } from '@/hooks/support/useScrollToEndOnKeyboard';
 import { useTicketForm } from '@/hooks/support/useTicketForm';
 import { showToast } from '@/state/toastStore';
 
@@ -22,7 +21,6 @@ export function NewSupportTicketScreen({ navigation, route }: ScreenProps<'NewSu
   const { t } = useTranslation();
   const getFailureText = useFailureText();
   const isOffline = useIsOffline();
-  const scrollRef = useScrollToEndOnKeyboard();
   const form = useTicketForm({ topic: 'order', text: '', ...route.params });
   const { values, isFeedback, creation } = form;
 
@@ -42,7 +40,6 @@ export function NewSupportTicketScreen({ navigation, route }: ScreenProps<'NewSu
   return (
     <Screen
       title={t(isFeedback ? 'support.feedbackTitle' : 'support.askTitle')}
-      scrollRef={scrollRef}
       footer={
         <>
           {creation.error && !isOffline && (
