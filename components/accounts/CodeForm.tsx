@@ -72,7 +72,8 @@ export function CodeForm({ phone, submitCode, onChangeNumber }: CodeFormProps) {
   const { t } = useTranslation();
   const entry = useCodeEntry(phone, submitCode);
   const notice = useCodeNotice(entry);
-  useAnnounceOnChange(notice?.message);
+  // An error notice announces itself.
+  useAnnounceOnChange(notice?.tone === 'error' ? undefined : notice?.message);
 
   return (
     <>

@@ -1,4 +1,12 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { radius, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
@@ -28,6 +36,12 @@ interface NoticeProps {
 export function Notice({ tone = 'info', title, message, ...props }: NoticeProps) {
   const { colors } = useAppTheme();
   const { fill, content, icon, isAlert } = NOTICE_TONES[tone];
+  const errorText = tone === 'error' ? (message ?? title) : undefined;
+
+  // iOS has no live regions, so VoiceOver would not report why an action failed.
+  useEffect(() => {
+    if (errorText && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText]);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[fill] }, props.style]}>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { getHitSlop, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ interface SegmentedControlProps<Value extends string> {
 
 export function SegmentedControl<Value extends string>(props: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const sizing = useIsNarrow() ? styles.contentWidth : styles.equalWidth;
   return (
     <View role="tablist" style={styles.track}>
       {props.segments.map(({ value, label }) => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
             aria-selected={isSelected}
             hitSlop={getHitSlop(SEGMENT_HEIGHT)}
             onPress={() => props.onChange(value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, sizing, isSelected && styles.selected]}
           >
             <Text
               variant="label"
@@ -48,17 +50,20 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 const useStyles = createThemedStyles(({ colors, shadows, isDark }) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.input,
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flex: 1,
     minHeight: SEGMENT_HEIGHT,
     justifyContent: 'center',
     padding: spacing.xs,
     borderRadius: radius.input - 2,
   },
+  equalWidth: { flex: 1 },
+  // Large text wraps the row of segments, not a word inside one.
+  contentWidth: { flexGrow: 1, maxWidth: '100%' },
   selected: {
     backgroundColor: isDark ? colors.inputBorder : colors.surface,
     boxShadow: shadows.card,

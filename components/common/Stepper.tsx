@@ -32,6 +32,7 @@ export function Stepper({ name, value, min, max, onChange, isRemovable }: Steppe
       <StepButton
         icon={isRemoval ? 'trash-outline' : 'remove'}
         label={t(isRemoval ? 'common.removeNamed' : 'common.decrease', { name })}
+        value={value}
         isDisabled={value <= min && !isRemoval}
         onPress={() => onChange(value - 1)}
       />
@@ -41,6 +42,7 @@ export function Stepper({ name, value, min, max, onChange, isRemovable }: Steppe
       <StepButton
         icon="add"
         label={t('common.increase', { name })}
+        value={value}
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
@@ -51,15 +53,18 @@ export function Stepper({ name, value, min, max, onChange, isRemovable }: Steppe
 interface StepButtonProps {
   icon: IconName;
   label: string;
+  /** VoiceOver speaks the new value after a tap only if the focused button carries it. */
+  value: number;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps) {
+function StepButton({ icon, label, value, isDisabled, onPress }: StepButtonProps) {
   const styles = useStyles();
   return (
     <ScalePressable
       aria-label={label}
+      aria-valuetext={String(value)}
       disabled={isDisabled}
       hitSlop={getHitSlop(BUTTON_SIZE)}
       onPress={() => {
