@@ -1,3 +1,4 @@
+import { createTranslator } from './createTranslator';
 import { formatDate } from './dateFormats';
 import { en } from './en';
 import { ms } from './ms';
@@ -34,6 +35,16 @@ test('no sentence is left in English in the Malay messages', () => {
       ([, message]) => isSentence(message) && englishMessages.has(message),
     ),
   ).toEqual([]);
+});
+
+test('plurals work without Intl.PluralRules, which Hermes lacks', () => {
+  jest.replaceProperty(globalThis, 'Intl', {});
+  const { t } = createTranslator({ en: { translation: en } }, 'en');
+
+  const texts = [0, 1, 2].map((count) => t('cart.itemCount', { count }));
+
+  jest.restoreAllMocks();
+  expect(texts).toEqual(['0 items', '1 item', '2 items']);
 });
 
 test.each([

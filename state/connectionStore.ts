@@ -2,8 +2,8 @@ import { createStore } from 'zustand';
 
 import { SECOND_MS } from '@/domain/common/time';
 
-/** A reconnection, as on returning to the foreground, is not an outage. */
-const OUTAGE_GRACE_MS = 2 * SECOND_MS;
+/** Returning to the foreground reconnects, which takes seconds on a mobile network. */
+const OUTAGE_GRACE_MS = 5 * SECOND_MS;
 
 export interface ConnectionState {
   hasNetwork: boolean;

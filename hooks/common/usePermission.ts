@@ -18,7 +18,7 @@ export function usePermission(name: 'camera' | 'location' | 'push') {
     },
     meta: { isPublic: true },
   });
-  const { mutateAsync: request } = useMutation({
+  const { mutate: request } = useMutation({
     mutationFn: () => services[name].requestPermission(),
     onSuccess: (nextState) => queryClient.setQueryData(queryKey, nextState),
   });

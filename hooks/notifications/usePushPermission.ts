@@ -6,9 +6,9 @@ export function usePushPermission() {
   const { state, request, openSettings } = usePermission('push');
   const updatePreferences = usePreferencesStore(({ update }) => update);
 
-  async function requestPermission(): Promise<void> {
+  function requestPermission(): void {
     updatePreferences({ hasAskedForPush: true });
-    await request();
+    request();
   }
 
   return { status: state, requestPermission, openSettings };

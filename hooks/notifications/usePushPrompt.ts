@@ -15,6 +15,6 @@ export function usePushPrompt(): void {
 
   const askForPermission = useEffectEvent(requestPermission);
   useEffect(() => {
-    if (shouldAsk) void askForPermission();
+    if (shouldAsk) askForPermission();
   }, [shouldAsk]);
 }

@@ -34,7 +34,7 @@ export function useUserPosition(): {
   const canLocate = isAllowedByMember && permissionState === 'granted';
 
   useEffect(() => {
-    if (isAllowedByMember && permissionState === 'undetermined') void request();
+    if (isAllowedByMember && permissionState === 'undetermined') request();
   }, [isAllowedByMember, permissionState, request]);
 
   const {

@@ -19,13 +19,14 @@ function restoreBrightness(previousBrightness: number): Promise<void> {
     : Brightness.setBrightnessAsync(previousBrightness);
 }
 
+/** Returns the function that undoes `change`. Neither is essential, so a refusal is ignored. */
+function createUndo<T>(change: Promise<T>, undo: (result: T) => Promise<void>): () => void {
+  change.catch(() => undefined);
+  return () => void change.then(undo).catch(() => undefined);
+}
+
 export const display: DisplayService = {
-  brighten() {
-    const previousBrightness = maximizeBrightness();
-    return () => void previousBrightness.then(restoreBrightness);
-  },
-  keepAwake() {
-    const activation = activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    return () => void activation.then(() => deactivateKeepAwake(KEEP_AWAKE_TAG));
-  },
+  brighten: () => createUndo(maximizeBrightness(), restoreBrightness),
+  keepAwake: () =>
+    createUndo(activateKeepAwakeAsync(KEEP_AWAKE_TAG), () => deactivateKeepAwake(KEEP_AWAKE_TAG)),
 };

@@ -28,7 +28,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'StaffScanner'>) {
   const { isChecking, handover, error, reportCode, dismissResult } = usePickupScan();
 
   useEffect(() => {
-    if (permission === 'undetermined') void requestPermission();
+    if (permission === 'undetermined') requestPermission();
   }, [permission, requestPermission]);
 
   return (
