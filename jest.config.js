@@ -24,6 +24,8 @@ function createNodeProject(displayName, patterns) {
 module.exports = {
   // A race between transactions takes the Firestore emulator several seconds.
   testTimeout: 120_000,
+  testSequencer: require.resolve('./test/support/projectSequencer'),
+  workerIdleMemoryLimit: '2GB',
   projects: [
     // Needs no backend.
     createNodeProject('unit', ['!(test)/**/*.test.ts']),
