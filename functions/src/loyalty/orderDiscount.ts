@@ -9,8 +9,8 @@ import type { Order, OrderLine } from '@/domain/orders/types';
 import { getCollection, readDocument } from '@/functions/src/common/firestore';
 import type { ServerServices } from '@/functions/src/services/types';
 
-import { readVoucher, requireVoucher } from './voucherLookup';
-import { assertVoucherUsable, recordVoucherUse, revertVoucherUse } from './voucherUsage';
+import { requireVoucher } from './voucherLookup';
+import { assertVoucherUsable, recordVoucherUse } from './voucherUsage';
 
 export interface DiscountRequest {
   member: Member;
@@ -78,15 +78,4 @@ export async function prepareDiscount(
   if (voucherCode) return prepareVoucherDiscount(services, transaction, request);
   if (rewardId) return prepareRewardDiscount(services, request, rewardId);
   return NO_DISCOUNT;
-}
-
-/** Returns the function that makes the order's voucher usable again. A deleted one is skipped. */
-export async function prepareVoucherRelease(
-  services: ServerServices,
-  transaction: Transaction,
-  order: Pick<Order, 'id' | 'userId' | 'voucherId'>,
-): Promise<() => void> {
-  const voucher = order.voucherId && (await readVoucher(services, transaction, order.voucherId));
-  if (!voucher) return () => {};
-  return () => revertVoucherUse(services, transaction, { voucher, userId: order.userId }, order.id);
 }

@@ -25,7 +25,7 @@ export function getUnparsedVouchers({ firestore }: ServerServices) {
 }
 
 /** Returns undefined for a voucher that does not exist or is invalid. */
-export async function readVoucher(
+async function readVoucher(
   services: ServerServices,
   transaction: Transaction,
   voucherId: string,

@@ -1,9 +1,13 @@
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { ApiFailure } from '@/domain/api';
+import type { DocumentFields } from '@/domain/common/documents';
+import { getValidValue } from '@/domain/common/parsing';
 import { addMilliseconds, DAY_MS } from '@/domain/common/time';
 import { findVoucherProblem } from '@/domain/loyalty/discounts';
+import { parseVoucher } from '@/domain/loyalty/parseVoucher';
 import type { Voucher } from '@/domain/loyalty/types';
+import type { Order } from '@/domain/orders/types';
 import { getTypedCollection, readDocument } from '@/functions/src/common/firestore';
 import { deriveDocumentId } from '@/functions/src/common/hashing';
 import type { ServerServices } from '@/functions/src/services/types';
@@ -27,8 +31,8 @@ function getRedemptions({ firestore }: ServerServices) {
   return getTypedCollection<VoucherRedemption>(firestore, 'voucherRedemptions');
 }
 
-function getRedemptionReference(services: ServerServices, { voucher, userId }: VoucherUse) {
-  return getRedemptions(services).doc(deriveDocumentId(voucher.id, userId));
+function getRedemptionReference(services: ServerServices, voucherId: string, userId: string) {
+  return getRedemptions(services).doc(deriveDocumentId(voucherId, userId));
 }
 
 async function hasReachedTotalLimit(
@@ -53,7 +57,7 @@ export async function assertVoucherUsable(
   if (use.voucher.userId) return;
 
   const [redemption, isLimitReached] = await Promise.all([
-    readDocument(getRedemptionReference(services, use), transaction),
+    readDocument(getRedemptionReference(services, use.voucher.id, use.userId), transaction),
     hasReachedTotalLimit(services, transaction, use.voucher),
   ]);
   if (redemption) throw new ApiFailure('voucherUsed');
@@ -70,25 +74,36 @@ export function recordVoucherUse(
   if (use.voucher.userId) {
     transaction.update(getUnparsedVouchers(services).doc(voucherId), { usedOrderId: orderId });
   } else {
-    transaction.create(getRedemptionReference(services, use), { voucherId, orderId });
+    transaction.create(getRedemptionReference(services, voucherId, use.userId), {
+      voucherId,
+      orderId,
+    });
   }
 }
 
-/** Reverts `recordVoucherUse`. A personal voucher that has expired meanwhile gets 7 more days. */
-export function revertVoucherUse(
+/** Returns a new `validTo`, 7 days from `now`, if the voucher has expired. */
+function getExtendedValidTo(fields: DocumentFields, now: Date): Date | undefined {
+  const voucher = getValidValue(parseVoucher({ ...fields, isExcluded: undefined }));
+  return voucher && now >= voucher.validTo ? addMilliseconds(now, EXTENSION_MS) : undefined;
+}
+
+/**
+ * Returns the function that reverts `recordVoucherUse` for `order`. A deleted voucher is skipped.
+ * An invalid one is released too, because the operator can still correct it.
+ */
+export async function prepareVoucherRelease(
   services: ServerServices,
   transaction: Transaction,
-  use: VoucherUse,
-  orderId: string,
-): void {
-  const { voucher } = use;
-  if (!voucher.userId) {
-    transaction.delete(getRedemptionReference(services, use));
-  } else if (voucher.usedOrderId === orderId) {
-    const now = services.clock.now();
-    transaction.update(getUnparsedVouchers(services).doc(voucher.id), {
-      usedOrderId: FieldValue.delete(),
-      validTo: now >= voucher.validTo ? addMilliseconds(now, EXTENSION_MS) : undefined,
-    });
+  { id: orderId, userId, voucherId }: Pick<Order, 'id' | 'userId' | 'voucherId'>,
+): Promise<() => void> {
+  if (!voucherId) return () => {};
+  const reference = getUnparsedVouchers(services).doc(voucherId);
+  const fields = await readDocument(reference, transaction);
+  if (!fields) return () => {};
+
+  if (fields.usedOrderId !== orderId) {
+    return () => transaction.delete(getRedemptionReference(services, voucherId, userId));
   }
+  const validTo = getExtendedValidTo(fields, services.clock.now());
+  return () => transaction.update(reference, { usedOrderId: FieldValue.delete(), validTo });
 }

@@ -116,6 +116,22 @@ describe('a public voucher', () => {
   });
 });
 
+test.each(['personal', 'public'])(
+  'a %s voucher that is invalid during the cancellation works once it is corrected',
+  async (kind) => {
+    const userId = kind === 'personal' ? member.id : undefined;
+    const { id, code } = await server.createVoucher({ userId });
+    const order = await steps.placeVoucherOrder(member.id, code);
+    await server.completePayment(order.id);
+
+    await server.firestore.doc(`vouchers/${id}`).update({ minSpendSen: '10.00' });
+    await steps.cancelOrder(order.id);
+    await server.firestore.doc(`vouchers/${id}`).update({ minSpendSen: 1000 });
+
+    expect(await steps.placeVoucherOrder(member.id, code)).toMatchObject({ discountSen: 500 });
+  },
+);
+
 describe('a reward', () => {
   const placeRewardOrder = (rewardId: string, voucherCode?: string) =>
     steps.placeOrder(member.id, { rewardId, voucherCode, expectedPaidSen: 0 });
