@@ -48,6 +48,15 @@ export async function readDocument<T>(
   return snapshot.data();
 }
 
+/**
+ * `Promise.all` for checks that read in one transaction and can refuse the request. It rejects only
+ * after all have ended, so that no read is sent after the rollback.
+ */
+export async function awaitChecks<T extends unknown[] | []>(checks: T) {
+  await Promise.allSettled(checks);
+  return Promise.all(checks);
+}
+
 /** Yields every match of `query`, one page at a time. */
 export async function* readPages<T>(query: Query<T>): AsyncGenerator<QueryDocumentSnapshot<T>[]> {
   let page = await query.limit(PAGE_SIZE).get();

@@ -11,7 +11,7 @@ import {
 } from '@/domain/notifications/pushToken';
 import { requireMember, requireUid } from '@/functions/src/common/access';
 import { defineCallable } from '@/functions/src/common/feature';
-import { getCollection, readDocument } from '@/functions/src/common/firestore';
+import { awaitChecks, getCollection, readDocument } from '@/functions/src/common/firestore';
 import { checkRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
 import type { ServerServices } from '@/functions/src/services/types';
 
@@ -73,7 +73,7 @@ export const registerPushToken = defineCallable(
   async (services, caller, { token }) => {
     await services.firestore.runTransaction(async (transaction) => {
       const member = await requireMember(services, caller, transaction);
-      const [countUse, holders] = await Promise.all([
+      const [countUse, holders] = await awaitChecks([
         checkRateLimit(services, transaction, REGISTRATION_LIMIT, member.id),
         readTokenHolders(services, transaction, token),
       ]);

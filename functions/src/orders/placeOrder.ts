@@ -8,7 +8,7 @@ import { MAX_PENDING_ORDER_COUNT, type PlaceOrderRequest } from '@/domain/orders
 import type { Order } from '@/domain/orders/types';
 import { requireMember, requireUid } from '@/functions/src/common/access';
 import { defineCallable, type Caller } from '@/functions/src/common/feature';
-import { getCollection, readDocument } from '@/functions/src/common/firestore';
+import { awaitChecks, getCollection, readDocument } from '@/functions/src/common/firestore';
 import { checkRateLimit, type RateLimit } from '@/functions/src/common/rateLimit';
 import { changeBalance } from '@/functions/src/loyalty/ledger';
 import { findVoucherByCode } from '@/functions/src/loyalty/voucherLookup';
@@ -79,7 +79,7 @@ function findOrCreateOrder(services: ServerServices, caller: Caller, request: Pl
   const userId = requireUid(caller);
   const orderId = deriveOrderId(userId, request.requestId);
   return services.firestore.runTransaction(async (transaction) => {
-    const [existingOrder, member, catalog, pendingOrderCount, voucherMatch] = await Promise.all([
+    const [existingOrder, member, catalog, pendingOrderCount, voucherMatch] = await awaitChecks([
       readDocument(getOrderReference(services, orderId), transaction),
       requireMember(services, caller, transaction),
       readCatalog(services, request),
@@ -90,7 +90,7 @@ function findOrCreateOrder(services: ServerServices, caller: Caller, request: Pl
     if (existingOrder) return existingOrder;
 
     if (pendingOrderCount >= MAX_PENDING_ORDER_COUNT) throw new ApiFailure('tooManyPendingOrders');
-    const [countRequest, draft] = await Promise.all([
+    const [countRequest, draft] = await awaitChecks([
       checkRateLimit(services, transaction, PLACE_ORDER_LIMIT, userId),
       draftOrder(services, transaction, { orderId, member, request, catalog, voucherMatch }),
     ]);
