@@ -5,7 +5,7 @@ import type { DocumentFields } from '@/domain/common/documents';
 import { getCollection, readDocument, readPages } from '@/functions/src/common/firestore';
 import { createKeyedHash } from '@/functions/src/common/hashing';
 import { changeBalance } from '@/functions/src/loyalty/ledger';
-import { rememberLoyaltyHistory } from '@/functions/src/loyalty/loyaltyHistory';
+import { saveLoyaltyHistory } from '@/functions/src/loyalty/loyaltyHistory';
 import type { ServerServices } from '@/functions/src/services/types';
 
 import { findAuthUser } from './authUsers';
@@ -82,7 +82,7 @@ async function removeFromRecords(services: ServerServices, { id, phone }: Member
 
 /** Every step can be repeated. The user document goes last, so the next run resumes a failed one. */
 export async function deleteMemberData(services: ServerServices, member: Member): Promise<void> {
-  await rememberLoyaltyHistory(services, member);
+  await saveLoyaltyHistory(services, member);
   await forfeitBalances(services, member.id);
   await removeFromRecords(services, member);
   if (await findAuthUser(services, { uid: member.id })) await services.auth.deleteUser(member.id);

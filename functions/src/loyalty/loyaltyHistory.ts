@@ -71,10 +71,7 @@ export async function readNextBirthdayVoucherAt(
 }
 
 /** Must run before the member's vouchers and Auth user are deleted, since it reads both. */
-export async function rememberLoyaltyHistory(
-  services: ServerServices,
-  member: Member,
-): Promise<void> {
+export async function saveLoyaltyHistory(services: ServerServices, member: Member): Promise<void> {
   const nextBirthdayVoucherAt = await readNextBirthdayVoucherAt(services, member.id);
   if (!member.referredBy && !nextBirthdayVoucherAt) return;
 

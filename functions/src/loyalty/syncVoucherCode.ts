@@ -11,7 +11,7 @@ function getNormalizedCode({ code }: DocumentFields): string | undefined {
   return typeof code === 'string' ? normalizeCode(code) : undefined;
 }
 
-/** Keeps `normalizedCode` in step with the `code` that the operator typed. */
+/** Updates `normalizedCode` after the operator edits `code`. */
 export const syncVoucherCode: Trigger = {
   collection: 'vouchers',
   event: 'written',

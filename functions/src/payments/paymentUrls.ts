@@ -7,7 +7,7 @@ export function signPaymentId(services: ServerServices, paymentId: string): stri
 
 /**
  * Request logs record query strings, so the URL holds a signature and not the client secret. The
- * launcher honours it only while the payment is pending.
+ * launcher accepts it only while the payment is pending.
  */
 export function createCheckoutUrl(services: ServerServices, paymentId: string): string {
   const query = new URLSearchParams({ paymentId, signature: signPaymentId(services, paymentId) });
