@@ -50,3 +50,8 @@ export class ApiFailure extends Error {
 export function hasFailureReason(error: unknown, ...reasons: FailureReason[]): error is ApiFailure {
   return error instanceof ApiFailure && reasons.includes(error.reason);
 }
+
+/** After these failures, the server may or may not have applied the request. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return hasFailureReason(error, 'unreachable', 'unexpected');
+}

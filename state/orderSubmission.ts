@@ -1,4 +1,4 @@
-import { hasFailureReason, type ResponseOf } from '@/domain/api';
+import { hasFailureReason, isOutcomeUnknown, type ResponseOf } from '@/domain/api';
 import { subtractLines } from '@/domain/cart/subtractLines';
 import type { PlaceOrderRequest } from '@/domain/orders/api';
 import type { Order } from '@/domain/orders/types';
@@ -9,8 +9,8 @@ export type OrderSubmission = Omit<PlaceOrderRequest, 'requestId'>;
 export type PlacedOrder = ResponseOf<'placeOrder'>;
 
 /** After these failures, an order may exist under the request's ID. */
-export function isOutcomeUnknown(error: unknown): boolean {
-  return hasFailureReason(error, 'unreachable', 'unexpected', 'requestIdReused');
+export function mayOrderExist(error: unknown): boolean {
+  return isOutcomeUnknown(error) || hasFailureReason(error, 'requestIdReused');
 }
 
 /** Ignores a second answer to the same request, and one that arrives after sign-out. */
@@ -48,7 +48,7 @@ export async function submitOrder(
     recordAnswer(runtime, requestId, placedOrder.orderId);
     return placedOrder;
   } catch (error) {
-    if (!isOutcomeUnknown(error)) recordAnswer(runtime, requestId);
+    if (!mayOrderExist(error)) recordAnswer(runtime, requestId);
     throw error;
   }
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/common/Notice';
 import { useCheckoutStore } from '@/hooks/cart/useCheckoutStore';
 import { useFailureText } from '@/hooks/common/useFailureText';
-import { isOutcomeUnknown } from '@/state/orderSubmission';
+import { mayOrderExist } from '@/state/orderSubmission';
 
 /** Why the last attempt to order did not succeed: its payment, or else `error` from placing it. */
 export function CheckoutFailure({ error }: { error: Error | null }) {
@@ -15,6 +15,6 @@ export function CheckoutFailure({ error }: { error: Error | null }) {
     const tone = paymentFailure === 'cancelled' ? 'info' : 'error';
     return <Notice tone={tone} message={t(`payments.failures.${paymentFailure}`)} />;
   }
-  if (isOutcomeUnknown(error)) return <Notice tone="warning" message={t('cart.unconfirmed')} />;
+  if (mayOrderExist(error)) return <Notice tone="warning" message={t('cart.unconfirmed')} />;
   return error && <Notice tone="error" message={getFailureText(error)} />;
 }

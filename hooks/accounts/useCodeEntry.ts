@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from '@/domain/accounts/signInCode';
-import { hasFailureReason } from '@/domain/api';
+import { hasFailureReason, isOutcomeUnknown } from '@/domain/api';
 import { MINUTE_MS, SECOND_MS } from '@/domain/common/time';
 import { useNow } from '@/hooks/common/useNow';
 import { useServices } from '@/hooks/common/useRuntime';
@@ -75,7 +75,7 @@ export function useCodeEntry(phone: string, submitCode: (code: string) => Promis
     wasResent: sending.isSuccess,
     /** Excludes a lockout and an expiry, which have their own fields. */
     error: hasFailureReason(error, 'locked', 'codeExpired') ? null : error,
-    canRetrySubmission: hasFailureReason(submission.error, 'unreachable', 'unexpected'),
+    canRetrySubmission: isOutcomeUnknown(submission.error),
     isExpired:
       nowMs >= sentAtMs + SIGN_IN_CODE_LIFETIME_MS || hasFailureReason(error, 'codeExpired'),
     lockoutMinutes: Math.max(0, Math.ceil((lockedUntilMs - nowMs) / MINUTE_MS)),

@@ -52,10 +52,9 @@ export function useQuote(cart: PricedCart, pickupAt: Date | undefined) {
       paymentMethod,
       expectedPaidSen: totals.paidSen,
       expectedTotalSen: totals.subtotalSen - totals.discountSen,
-      // The callable SDK would send an undefined field as null, which the server rejects.
-      ...(voucherCode && { voucherCode }),
-      ...(rewardId && { rewardId }),
-      ...(pickupAt && { pickupAt: pickupAt.toISOString() }),
+      voucherCode,
+      rewardId,
+      pickupAt: pickupAt?.toISOString(),
     };
     return { totals, submission };
   }

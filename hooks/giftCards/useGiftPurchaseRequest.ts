@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { hasFailureReason } from '@/domain/api';
+import { isOutcomeUnknown } from '@/domain/api';
 import type { PurchaseGiftCardRequest, PurchaseGiftCardResponse } from '@/domain/giftCards/api';
 import { useRuntime } from '@/hooks/common/useRuntime';
 
@@ -23,7 +23,7 @@ export function useGiftPurchaseRequest() {
       await forgetRequest();
       return response;
     } catch (error) {
-      if (!hasFailureReason(error, 'unreachable', 'unexpected')) await forgetRequest();
+      if (!isOutcomeUnknown(error)) await forgetRequest();
       throw error;
     }
   }

@@ -1,17 +1,8 @@
 import { SECOND_MS } from '@/domain/common/time';
 import { useServices } from '@/hooks/common/useRuntime';
+import { rejectAfterTimeout } from '@/services/rejectAfterTimeout';
 
 const TIMEOUT_MS = 5 * SECOND_MS;
-
-function resolveWithinTimeout(operation: Promise<unknown>): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, TIMEOUT_MS);
-    void Promise.allSettled([operation]).then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
 
 /** Returns the function that stops this device's pushes. It never rejects or blocks sign-out. */
 export function useUnregisterDevice(): () => Promise<void> {
@@ -27,5 +18,5 @@ export function useUnregisterDevice(): () => Promise<void> {
     }
   }
 
-  return () => resolveWithinTimeout(removeToken());
+  return () => rejectAfterTimeout(removeToken(), TIMEOUT_MS).catch(() => undefined);
 }

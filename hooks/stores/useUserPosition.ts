@@ -7,20 +7,11 @@ import { useOnForeground } from '@/hooks/common/useOnForeground';
 import { usePermission } from '@/hooks/common/usePermission';
 import { useServices } from '@/hooks/common/useRuntime';
 import { useMember } from '@/hooks/common/useSession';
+import { rejectAfterTimeout } from '@/services/rejectAfterTimeout';
 
 const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
 
 export type PositionStatus = 'locating' | 'found' | 'denied' | 'switchedOff' | 'unavailable';
-
-function rejectAfterTimeout<T>(promise: Promise<T>, timeoutMs: number): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No result within ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
 
 /** Asks for permission if the member allows location use. The position stays in memory. */
 export function useUserPosition(): {

@@ -90,5 +90,3 @@ export function createLiveQueries(
     },
   };
 }
-
-export type LiveQueries = ReturnType<typeof createLiveQueries>;
