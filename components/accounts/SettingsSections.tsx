@@ -42,7 +42,7 @@ function PermissionDeniedNotice({ permission }: { permission: 'location' | 'push
     <Notice
       tone="warning"
       message={t(`profile.settings.denied.${permission}`)}
-      actionLabel={t('profile.settings.openSettings')}
+      actionLabel={t('common.openSettings')}
       onActionPress={() => void openSettings()}
     />
   );

@@ -1,7 +1,7 @@
 import { DISABLED_OPACITY, getHitSlop, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
@@ -11,27 +11,25 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio' | 'button';
-  icon?: IconName;
+  role?: 'checkbox' | 'radio';
   isDisabled?: boolean;
 }
 
-export function Chip({ label, isSelected, role = 'checkbox', isDisabled, ...props }: ChipProps) {
+export function Chip({ label, isSelected, role = 'checkbox', isDisabled, onPress }: ChipProps) {
   const styles = useStyles();
   const tone = isSelected ? 'onPrimary' : 'text';
-  const icon = props.icon ?? (isSelected ? 'checkmark' : undefined);
 
   return (
     <ScalePressable
       role={role}
       aria-label={label}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      aria-checked={isSelected}
       disabled={isDisabled}
       hitSlop={getHitSlop(CHIP_HEIGHT)}
-      onPress={() => props.onPress()}
+      onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled]}
     >
-      {icon && <Icon name={icon} size={15} tone={tone} />}
+      {isSelected && <Icon name="checkmark" size={15} tone={tone} />}
       <Text variant="label" tone={tone} style={styles.label}>
         {label}
       </Text>

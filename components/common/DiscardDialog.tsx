@@ -1,18 +1,18 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardDialogProps {
   hasChanges: boolean;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel: string;
+  /** What would be lost. It selects the wording. */
+  subject: 'changes' | 'gift' | 'message';
 }
 
 /** Asks before the screen closes while `hasChanges`, by button, gesture or Android's back. */
-export function DiscardDialog({ hasChanges, ...labels }: DiscardDialogProps) {
+export function DiscardDialog({ hasChanges, subject }: DiscardDialogProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
@@ -24,7 +24,10 @@ export function DiscardDialog({ hasChanges, ...labels }: DiscardDialogProps) {
 
   return (
     <ConfirmDialog
-      {...labels}
+      title={t(`common.discard.${subject}.title`)}
+      message={t(`common.discard.${subject}.message`)}
+      confirmLabel={t(`common.discard.${subject}.confirm`)}
+      cancelLabel={t(`common.discard.${subject}.cancel`)}
       isVisible={blockedAction !== undefined}
       isDestructive
       onConfirm={discardChanges}

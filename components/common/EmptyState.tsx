@@ -8,13 +8,15 @@ import { Button } from './Button';
 import { Illustration } from './Illustration';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateContent {
   illustration?: IllustrationName;
   title: string;
   message: string;
+}
+
+interface EmptyStateProps extends EmptyStateContent {
   actionLabel?: string;
   onActionPress?: () => void;
-  isActionLoading?: boolean;
 }
 
 export function EmptyState({
@@ -40,7 +42,7 @@ export function EmptyState({
         <Button
           label={action.actionLabel}
           onPress={action.onActionPress}
-          isLoading={action.isActionLoading}
+
           style={styles.action}
         />
       ) : null}

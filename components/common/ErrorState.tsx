@@ -7,10 +7,9 @@ interface ErrorStateProps {
   title?: string;
   message?: string;
   isOffline?: boolean;
-  isRetrying?: boolean;
 }
 
-export function ErrorState({ onRetry, title, message, isOffline, isRetrying }: ErrorStateProps) {
+export function ErrorState({ onRetry, title, message, isOffline }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -19,7 +18,6 @@ export function ErrorState({ onRetry, title, message, isOffline, isRetrying }: E
       message={message ?? t(isOffline ? 'common.offlineMessage' : 'common.errorMessage')}
       actionLabel={t('common.retry')}
       onActionPress={onRetry}
-      isActionLoading={isRetrying}
     />
   );
 }

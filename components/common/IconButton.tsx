@@ -32,7 +32,6 @@ interface IconButtonProps {
   tone?: ColorName;
   isRound?: boolean;
   isDisabled?: boolean;
-  isSelected?: boolean;
   badgeCount?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -42,7 +41,7 @@ export function IconButton({ variant = 'surface', badgeCount = 0, ...props }: Ic
   return (
     <ScalePressable
       aria-label={props.label}
-      aria-selected={props.isSelected}
+
       disabled={props.isDisabled}
       onPress={() => props.onPress()}
       style={[

@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { DISABLED_OPACITY, radius, spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 
 import { Icon, type IconName } from './Icon';
@@ -15,7 +15,6 @@ interface OptionTileProps {
   onPress: () => void;
   /** `centered` and `row` tiles share a row equally; a `list` tile fills it and has a radio mark. */
   layout?: 'centered' | 'row' | 'list';
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -29,15 +28,9 @@ export function OptionTile({ label, detail, icon, isSelected, ...props }: Option
       role="radio"
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-checked={isSelected}
-      disabled={props.isDisabled}
+
       onPress={() => props.onPress()}
-      style={[
-        styles.tile,
-        styles[layout],
-        isSelected && styles.selected,
-        props.isDisabled && styles.disabled,
-        props.style,
-      ]}
+      style={[styles.tile, styles[layout], isSelected && styles.selected, props.style]}
     >
       {icon && <Icon name={icon} tone={isSelected ? 'link' : 'text'} />}
       <View style={layout !== 'centered' && styles.text}>
@@ -75,6 +68,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.md },
   list: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: 14, paddingVertical: 10 },
   selected: { borderColor: colors.primary, backgroundColor: colors.tint },
-  disabled: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
 }));

@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeLine } from '@/components/cart/describeLine';
 import { Badge } from '@/components/common/Badge';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { ScalePressable } from '@/components/common/ScalePressable';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
-import { listCustomizations } from '@/domain/cart/linePricing';
 import { formatSen } from '@/domain/common/money';
 import { reconcileSelection } from '@/domain/menu/customization';
 import type { PricedFavourite } from '@/hooks/menu/usePricedFavourites';
@@ -52,11 +52,7 @@ export const FavouriteRow = memo(function FavouriteRow({ entry, onRemove }: Favo
           <Text variant="cardTitle" tone={problem ? 'secondaryText' : 'text'} numberOfLines={2}>
             {name}
           </Text>
-          {line && (
-            <Text variant="secondary">
-              {[line.sizeLabel, ...listCustomizations(line)].join(' · ')}
-            </Text>
-          )}
+          {line && <Text variant="secondary">{describeLine(line)}</Text>}
           {problem ? (
             <Badge label={t(`menu.problems.${problem}`)} tone="warning" />
           ) : (

@@ -66,7 +66,7 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },

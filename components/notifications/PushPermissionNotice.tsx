@@ -16,7 +16,7 @@ export function PushPermissionNotice() {
       icon="notifications-off-outline"
       title={t('notifications.permissionOffTitle')}
       message={t('notifications.permissionOffBody')}
-      actionLabel={t('notifications.openSettings')}
+      actionLabel={t('common.openSettings')}
       onActionPress={openSettings}
       style={styles.notice}
     />

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
 import { Notice } from '@/components/common/Notice';
+import { ScrollArea } from '@/components/common/ScrollArea';
 import { spacing } from '@/constants/theme';
 import { hasFailureReason } from '@/domain/api';
 import type { PaymentMethod } from '@/domain/payments/types';
@@ -36,9 +37,9 @@ export function PaymentPage({ paymentId, method, checkoutUrl }: PaymentPageProps
   if (error || page.phase === 'loadFailed') {
     const message = error ? getFailureText(error) : t('common.offlineMessage');
     return (
-      <ScrollView contentContainerStyle={styles.error}>
+      <ScrollArea>
         <ErrorState title={t('payments.loadFailed')} message={message} onRetry={reloadPage} />
-      </ScrollView>
+      </ScrollArea>
     );
   }
   return (
@@ -65,6 +66,5 @@ export function PaymentPage({ paymentId, method, checkoutUrl }: PaymentPageProps
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  error: { flexGrow: 1 },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -1,9 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { ScrollArea } from '@/components/common/ScrollArea';
 import type { IllustrationName } from '@/constants/illustrations';
 import { spacing } from '@/constants/theme';
 import type { QueueStatus } from '@/domain/orders/types';
@@ -40,13 +41,13 @@ export function QueueColumn({ status, entries, actions }: QueueColumnProps) {
 
   if (entries.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.empty}>
+      <ScrollArea>
         <EmptyState
           illustration={EMPTY_ILLUSTRATIONS[status]}
           title={t(`staff.queue.empty.${status}.title`)}
           message={t(`staff.queue.empty.${status}.message`)}
         />
-      </ScrollView>
+      </ScrollArea>
     );
   }
   return (
@@ -62,6 +63,5 @@ export function QueueColumn({ status, entries, actions }: QueueColumnProps) {
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
   list: { paddingHorizontal: COLUMN_PADDING, paddingTop: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
+import { ScrollArea } from '@/components/common/ScrollArea';
 import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/theme/useBottomInset';
 
@@ -20,11 +20,7 @@ export function SearchResultList<Row extends { id: string }>({
   const paddingBottom = useBottomInset() + spacing.lg;
 
   if (rows.length === 0) {
-    return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
-        {emptyState}
-      </ScrollView>
-    );
+    return <ScrollArea>{emptyState}</ScrollArea>;
   }
   return (
     <FlashList
@@ -42,5 +38,3 @@ export function SearchResultList<Row extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

@@ -20,7 +20,7 @@ function LocationNotice({ status }: { status: 'denied' | 'switchedOff' | 'unavai
       icon="location-outline"
       message={t(`stores.location.${status}`)}
       actionLabel={t(
-        isAccountSetting ? 'stores.location.switchedOffAction' : 'stores.location.deniedAction',
+        isAccountSetting ? 'stores.location.switchedOffAction' : 'common.openSettings',
       )}
       onActionPress={() =>
         isAccountSetting

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { Spinner } from '@/components/common/Spinner';
@@ -14,8 +15,6 @@ import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { useMessageComposer } from '@/hooks/support/useMessageComposer';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
-
-import { DraftGuard } from './DraftGuard';
 
 export function MessageComposer({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
@@ -69,7 +68,7 @@ export function MessageComposer({ ticketId }: { ticketId: string }) {
           )}
         </View>
       </View>
-      <DraftGuard hasDraft={hasDraft} />
+      <DiscardDialog subject="message" hasChanges={hasDraft} />
     </>
   );
 }

@@ -62,7 +62,7 @@ export const TicketCard = memo(function TicketCard({ ticket }: { ticket: Support
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
+  card: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xs },
   row: {
     flexDirection: 'row',

@@ -28,12 +28,6 @@ export const giftCards = {
     pendingMessage: 'Open the payment to finish or cancel it.',
     continuePayment: 'Continue payment',
   },
-  discard: {
-    title: 'Discard this gift?',
-    message: 'The number and message you typed will be lost.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   redeem: {
     codeLabel: 'Gift card code',
     codePlaceholder: 'XXXX-XXXX-XXXX-XXXX',

@@ -8,7 +8,6 @@ export const notifications = {
   guestBody: 'Sign in to see your order updates, gifts and offers.',
   permissionOffTitle: 'Notifications are off',
   permissionOffBody: 'Turn them on to know the moment your drink is ready.',
-  openSettings: 'Open Settings',
   channels: { orders: 'Order updates', offers: 'Offers', account: 'Gifts, vouchers and support' },
   events: {
     orderPreparing: {

@@ -28,10 +28,6 @@ export const profile = {
     dietaryLabel: 'Dietary preferences',
     dietaryHint: 'The menu opens with these filters on.',
     saved: 'Your details are saved.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'They haven’t been saved yet.',
-    discard: 'Discard changes',
-    keepEditing: 'Keep editing',
   },
   language: {
     title: 'Language',
@@ -48,7 +44,6 @@ export const profile = {
       location: 'Your phone doesn’t let Petik use your location.',
       push: 'Your phone doesn’t let Petik send notifications.',
     },
-    openSettings: 'Open Settings',
   },
   methods: { link: 'Link', linked: 'Linked' },
   signOut: {

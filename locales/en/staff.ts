@@ -100,7 +100,6 @@ export const staff = {
     scanAgain: 'Scan again',
     deniedTitle: 'Camera access is off',
     deniedMessage: 'Allow the camera in Settings to scan codes, or hand over by pickup number.',
-    openSettings: 'Open Settings',
     collected: 'Collected',
     offlineTitle: 'No connection',
     failedTitle: 'Couldn’t check the code',

@@ -21,7 +21,6 @@ export const stores = {
   locating: 'Finding stores near you…',
   location: {
     denied: 'Allow location to see the nearest stores first.',
-    deniedAction: 'Open Settings',
     switchedOff: 'Location use is off for your account.',
     switchedOffAction: 'Change in Profile',
     unavailable: 'We couldn’t find you. Check that location is on.',

@@ -57,8 +57,4 @@ export const support = {
     closed: 'This conversation is resolved. Send a message to reopen it.',
   },
   missingTitle: 'Conversation not found',
-  discardTitle: 'Discard your message?',
-  discardBody: 'What you’ve written hasn’t been sent.',
-  discard: 'Discard',
-  keepWriting: 'Keep writing',
 };

@@ -5,7 +5,7 @@ export const accounts: typeof english = {
   offline: 'Sambung ke internet untuk meneruskan.',
   providers: { apple: 'Apple', google: 'Google' },
   signIn: {
-    title: 'Log masuk untuk pesan',
+    title: 'Log masuk untuk memesan',
     message: 'Kali pertama? Akaun anda dicipta dengan langkah yang sama.',
     cartMessage: 'Troli anda disimpan. Dapat satu mata bagi setiap RM1.',
     or: 'atau',

@@ -12,7 +12,7 @@ export const cart: typeof english = {
   unknownItem: 'Minuman tidak tersedia',
   addMore: 'Tambah minuman lagi',
   store: {
-    chooseHint: 'Di mana anda mahu ambil?',
+    chooseHint: 'Di mana anda mahu mengambilnya?',
     notUsual: 'Ini bukan kedai biasa anda.',
     switchTo: 'Tukar ke {{name}}',
   },

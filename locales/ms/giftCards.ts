@@ -2,7 +2,7 @@ import type { giftCards as english } from '@/locales/en/giftCards';
 
 export const giftCards: typeof english = {
   title: 'Kad hadiah',
-  offlineReason: 'Anda di luar talian. Sambung semula untuk beli atau tebus kad hadiah.',
+  offlineReason: 'Anda di luar talian. Sambung semula untuk membeli atau menebus kad hadiah.',
   modes: { send: 'Hantar', self: 'Untuk saya', redeem: 'Tebus' },
   guest: {
     title: 'Belanja seseorang jus segar',
@@ -29,12 +29,6 @@ export const giftCards: typeof english = {
     pendingTitle: 'Kad hadiah {{amountSen, moneyCompact}} belum dibayar',
     pendingMessage: 'Buka bayaran untuk menyelesaikan atau membatalkannya.',
     continuePayment: 'Teruskan bayaran',
-  },
-  discard: {
-    title: 'Buang hadiah ini?',
-    message: 'Nombor dan mesej yang anda taip akan hilang.',
-    confirm: 'Buang',
-    cancel: 'Teruskan menulis',
   },
   redeem: {
     codeLabel: 'Kod kad hadiah',
@@ -90,7 +84,7 @@ export const giftCards: typeof english = {
       },
       delivered: {
         title: 'Hadiah anda telah dihantar',
-        message: 'Kami telah memaklumkannya dalam Petik. Anda juga boleh berkongsi kodnya.',
+        message: 'Penerima telah dimaklumkan dalam Petik. Anda juga boleh berkongsi kodnya.',
       },
       toRedeem: {
         title: 'Hadiah untuk anda',

@@ -2,7 +2,7 @@ import type { loyalty as english } from '@/locales/en/loyalty';
 
 export const loyalty: typeof english = {
   title: 'Ganjaran',
-  offlineReason: 'Anda di luar talian. Sambung semula untuk guna baucar dan ganjaran.',
+  offlineReason: 'Anda di luar talian. Sambung semula untuk menggunakan baucar dan ganjaran.',
   points: {
     yours: 'Mata anda',
     unit_one: 'mata',
@@ -19,15 +19,15 @@ export const loyalty: typeof english = {
   guest: {
     title: 'Kumpul mata, minum percuma',
     bannerTitle: 'Minum percuma',
-    bannerMessage: 'Satu mata setiap RM1',
-    message: 'Satu mata bagi setiap RM1, baucar ahli dan hadiah hari jadi.',
+    bannerMessage: 'Satu mata bagi setiap RM1',
+    message: 'Satu mata bagi setiap RM1, baucar ahli dan hadiah hari lahir.',
   },
   rewards: {
     title: 'Guna mata anda',
     guestTitle: 'Ganjaran yang menanti',
     redeem: 'Tebus',
     redeemLabel: 'Tebus {{name}}',
-    selected: 'Di troli',
+    selected: 'Dalam troli',
     selectedLabel: '{{name}} ada dalam troli anda',
     toGo: '{{missingPoints}} lagi',
     soldOut: 'Habis',
@@ -40,7 +40,7 @@ export const loyalty: typeof english = {
   },
   vouchers: {
     title: 'Baucar',
-    birthday: 'Hadiah hari jadi',
+    birthday: 'Hadiah hari lahir',
     referral: 'Baucar rujukan {{value, moneyCompact}}',
     percent: 'Diskaun {{value}}%',
     fixedSen: 'Diskaun {{value, moneyCompact}}',
@@ -61,8 +61,8 @@ export const loyalty: typeof english = {
     emptyTitle: 'Tiada baucar buat masa ini',
     emptyMessage: 'Ajak rakan dan anda berdua dapat {{amountSen, moneyCompact}}.',
     loadFailed: 'Baucar anda tidak dapat dimuatkan.',
-    pastLink: 'Lepas',
-    pastTitle: 'Baucar lepas',
+    pastLink: 'Terdahulu',
+    pastTitle: 'Baucar terdahulu',
     pastEmptyTitle: 'Belum ada yang digunakan',
     pastEmptyMessage: 'Baucar yang telah digunakan atau luput disimpan di sini.',
   },
@@ -89,7 +89,7 @@ export const loyalty: typeof english = {
     unknownReward: 'Ganjaran',
   },
   links: {
-    title: 'Lagi cara berjimat',
+    title: 'Cara lain untuk berjimat',
     giftCards: 'Hantar, tambah nilai atau tebus kod',
     refer: 'Anda berdua dapat {{amountSen, moneyCompact}}',
   },
@@ -103,7 +103,7 @@ export const loyalty: typeof english = {
     headline: 'Beri {{amountSen, moneyCompact}}, dapat {{amountSen, moneyCompact}}',
     explanation: 'Anda berdua dapat baucar selepas rakan anda mengambil pesanan pertamanya.',
     steps: {
-      share: { title: 'Kongsi kod anda', detail: 'Dengan seberapa ramai rakan' },
+      share: { title: 'Kongsi kod anda', detail: 'Dengan seberapa ramai rakan yang anda mahu' },
       join: { title: 'Rakan mendaftar dengannya', detail: 'Kod dimasukkan semasa membuka akaun' },
       earn: {
         title: 'Anda berdua dapat {{amountSen, moneyCompact}}',

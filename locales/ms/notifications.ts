@@ -10,7 +10,6 @@ export const notifications: typeof english = {
   guestBody: 'Log masuk untuk melihat status pesanan, hadiah dan tawaran anda.',
   permissionOffTitle: 'Pemberitahuan dimatikan',
   permissionOffBody: 'Hidupkannya supaya anda tahu sebaik sahaja minuman siap.',
-  openSettings: 'Buka Tetapan',
   channels: { orders: 'Status pesanan', offers: 'Tawaran', account: 'Hadiah, baucar dan bantuan' },
   events: {
     orderPreparing: {
@@ -41,7 +40,7 @@ export const notifications: typeof english = {
     },
     refundCompleted: {
       title: '{{amountSen, money}} telah dipulangkan',
-      body: 'Bank atau eDompet anda mungkin mengambil beberapa hari untuk memaparkannya.',
+      body: 'Bank atau e-dompet anda mungkin mengambil beberapa hari untuk memaparkannya.',
     },
     giftReceived: {
       title: 'Anda menerima kad hadiah',

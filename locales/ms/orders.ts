@@ -2,7 +2,7 @@ import type { orders as english } from '@/locales/en/orders';
 
 export const orders: typeof english = {
   title: 'Pesanan',
-  sections: { active: 'Sedang diproses', today: 'Hari ini', yesterday: 'Semalam' },
+  sections: { active: 'Pesanan aktif', today: 'Hari ini', yesterday: 'Semalam' },
   emptyTitle: 'Belum ada pesanan',
   emptyMessage: 'Pesan awal, tak perlu beratur dan kumpul mata untuk setiap cawan.',
   guestTitle: 'Pesanan anda ada di sini',
@@ -15,7 +15,7 @@ export const orders: typeof english = {
   statuses: {
     pendingPayment: 'Menunggu bayaran',
     paid: 'Dibayar',
-    preparing: 'Dibuat',
+    preparing: 'Diproses',
     ready: 'Siap',
     collected: 'Diambil',
     failed: 'Tidak dibayar',

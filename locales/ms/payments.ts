@@ -30,6 +30,6 @@ export const payments: typeof english = {
     declined: 'Bayaran anda ditolak. Cuba lagi, atau pilih cara bayaran lain.',
     timeout: 'Bayaran tidak selesai dalam tempoh masa, jadi pesanan tidak dibuat.',
     cancelled: 'Anda membatalkan bayaran, jadi pesanan tidak dibuat.',
-    unavailable: 'Penyedia bayaran kami tidak dapat dihubungi. Cuba lagi sebentar.',
+    unavailable: 'Penyedia bayaran kami tidak dapat dihubungi. Cuba sebentar lagi.',
   },
 };

@@ -9,7 +9,7 @@ export const privacy: typeof english = {
       title: 'Apa yang kami simpan',
       paragraphs: [
         'Nama dan nombor telefon bimbit anda, serta tarikh lahir jika anda memberikannya. Jika anda log masuk dengan Apple atau Google, kami juga menyimpan ID akaun dan butiran yang mereka kongsi, seperti alamat e-mel, nama dan pautan foto anda.',
-        'Pesanan, bayaran, mata, baucar, rujukan, kegemaran, pilihan pemakanan, tetapan, pemberitahuan dan mesej anda kepada Sokongan.',
+        'Pesanan, bayaran, mata, baucar, rujukan, kegemaran, pilihan pemakanan, tetapan, pemberitahuan dan mesej anda kepada Bantuan Petik.',
         'Kad hadiah yang anda beli atau terima, berserta nombor penerima dan mesejnya, dan token bagi setiap telefon yang menerima pemberitahuan kami.',
       ],
     },

@@ -30,10 +30,6 @@ export const profile: typeof english = {
     dietaryLabel: 'Pilihan pemakanan',
     dietaryHint: 'Menu dibuka dengan penapis ini.',
     saved: 'Butiran anda telah disimpan.',
-    discardTitle: 'Buang perubahan anda?',
-    discardMessage: 'Perubahan ini belum disimpan.',
-    discard: 'Buang perubahan',
-    keepEditing: 'Teruskan menyunting',
   },
   language: {
     title: 'Bahasa',
@@ -46,14 +42,13 @@ export const profile: typeof english = {
       title: 'Gunakan lokasi saya',
       subtitle: 'Hanya untuk mencari kedai berdekatan',
     },
-    pushOrders: { title: 'Kemas kini pesanan', subtitle: 'Ketahui apabila minuman anda siap' },
+    pushOrders: { title: 'Status pesanan', subtitle: 'Ketahui apabila minuman anda siap' },
     pushPromos: { title: 'Tawaran', subtitle: 'Promosi dan minuman bermusim' },
     offline: 'Sambung ke internet untuk menukarnya',
     denied: {
       location: 'Telefon anda tidak membenarkan Petik menggunakan lokasi.',
       push: 'Telefon anda tidak membenarkan Petik menghantar pemberitahuan.',
     },
-    openSettings: 'Buka Tetapan',
   },
   methods: { link: 'Pautkan', linked: 'Dipautkan' },
   signOut: {

@@ -5,7 +5,7 @@ export const staff: typeof english = {
   queue: {
     profile: 'Profil dan aplikasi pelanggan',
     scanPickup: 'Imbas kod ambilan',
-    columns: { paid: 'Dibayar', preparing: 'Dibuat', ready: 'Siap' },
+    columns: { paid: 'Dibayar', preparing: 'Diproses', ready: 'Siap' },
     columnLabel: '{{name}}, {{orderCount}}',
     status: {
       connecting: 'Menyambung…',
@@ -29,7 +29,7 @@ export const staff: typeof english = {
     },
   },
   card: {
-    actions: { paid: 'Mula buat', preparing: 'Tanda siap', ready: 'Serahkan' },
+    actions: { paid: 'Mula buat', preparing: 'Tandakan siap', ready: 'Serahkan' },
     startEarly: 'Mula awal',
     actionLabel: '{{action}}, pesanan {{pickupNumber}}',
     cancel: 'Batalkan pesanan {{pickupNumber}}',
@@ -47,7 +47,7 @@ export const staff: typeof english = {
   cancel: {
     title: 'Batalkan pesanan {{pickupNumber}}?',
     message:
-      'Pelanggan menerima bayaran balik penuh dan melihat sebab anda. Tindakan ini tidak boleh diundur.',
+      'Pelanggan menerima bayaran balik penuh dan melihat sebab anda. Tindakan ini muktamad.',
     reasons: {
       outOfStock: 'Kehabisan bahan',
       equipment: 'Masalah peralatan',
@@ -108,7 +108,6 @@ export const staff: typeof english = {
     deniedTitle: 'Akses kamera dimatikan',
     deniedMessage:
       'Benarkan kamera dalam Tetapan untuk mengimbas kod, atau serahkan mengikut nombor ambilan.',
-    openSettings: 'Buka Tetapan',
     collected: 'Telah diambil',
     offlineTitle: 'Tiada sambungan',
     failedTitle: 'Kod tidak dapat disemak',

@@ -18,12 +18,11 @@ export const stores: typeof english = {
   closedToday: 'Tutup sepanjang hari',
   opensToday: 'Buka {{opensAt, time}}',
   opensLater: 'Buka {{opensAt, weekday}} {{opensAt, time}}',
-  pausedUntil: 'Sibuk. Pesanan disambung pada {{pausedUntil, time}}',
+  pausedUntil: 'Sibuk. Pesanan dibuka semula pada {{pausedUntil, time}}',
   outdatedHours: 'Memaparkan kedai yang disimpan. Waktu operasi mungkin telah berubah.',
   locating: 'Mencari kedai berhampiran…',
   location: {
     denied: 'Benarkan lokasi untuk melihat kedai terdekat dahulu.',
-    deniedAction: 'Buka Tetapan',
     switchedOff: 'Penggunaan lokasi dimatikan untuk akaun anda.',
     switchedOffAction: 'Tukar di Profil',
     unavailable: 'Lokasi anda tidak ditemui. Pastikan lokasi dihidupkan.',
@@ -42,6 +41,6 @@ export const stores: typeof english = {
     closed: '{{name}} tutup.',
     closedUntil: '{{name}} tutup. {{opening}}.',
     closing: '{{name}} tutup pada {{closesAt, time}}, tidak sempat menyiapkan pesanan anda.',
-    paused: '{{name}} sangat sibuk. Pesanan disambung pada {{pausedUntil, time}}.',
+    paused: '{{name}} sangat sibuk. Pesanan dibuka semula pada {{pausedUntil, time}}.',
   },
 };

@@ -59,8 +59,4 @@ export const support: typeof english = {
     closed: 'Perbualan ini sudah selesai. Hantar mesej untuk membukanya semula.',
   },
   missingTitle: 'Perbualan tidak ditemui',
-  discardTitle: 'Buang mesej anda?',
-  discardBody: 'Apa yang anda tulis belum dihantar.',
-  discard: 'Buang',
-  keepWriting: 'Teruskan menulis',
 };

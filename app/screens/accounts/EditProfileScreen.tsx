@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { BirthdayField } from '@/components/accounts/BirthdayField';
 import { DietaryField } from '@/components/accounts/DietaryField';
-import { DiscardChangesDialog } from '@/components/accounts/DiscardChangesDialog';
 import { NameField } from '@/components/accounts/NameField';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { spacing } from '@/constants/theme';
@@ -83,7 +83,7 @@ function DetailsEditor({ member }: { member: Member }) {
           render={({ field }) => <DietaryField value={field.value} onChange={field.onChange} />}
         />
       </Card>
-      <DiscardChangesDialog hasChanges={formState.isDirty && !saving.isSuccess} />
+      <DiscardDialog subject="changes" hasChanges={formState.isDirty && !saving.isSuccess} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/types';
 import { CheckoutForm } from '@/components/cart/CheckoutForm';
 import { PendingCheckout } from '@/components/cart/PendingCheckout';
-import { EmptyState } from '@/components/common/EmptyState';
+import { BrowseMenuState } from '@/components/common/BrowseMenuState';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -14,7 +14,7 @@ import { usePricedCart } from '@/hooks/cart/usePricedCart';
 import { useMenuQuery } from '@/hooks/common/useCatalog';
 import { useRuntime } from '@/hooks/common/useRuntime';
 
-export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>) {
+export function CheckoutScreen({ route }: ScreenProps<'Checkout'>) {
   const { t } = useTranslation();
   const { checkout } = useRuntime().stores;
   const menuQuery = useMenuQuery();
@@ -42,14 +42,7 @@ export function CheckoutScreen({ route, navigation }: ScreenProps<'Checkout'>) {
   return (
     <Screen title={t('cart.cartTitle')}>
       <QueryContent query={menuQuery} skeleton={<ListSkeleton />}>
-        {() => (
-          <EmptyState
-            title={t('cart.emptyTitle')}
-            message={t('cart.emptyMessage')}
-            actionLabel={t('common.browseMenu')}
-            onActionPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
-          />
-        )}
+        {() => <BrowseMenuState title={t('cart.emptyTitle')} message={t('cart.emptyMessage')} />}
       </QueryContent>
     </Screen>
   );

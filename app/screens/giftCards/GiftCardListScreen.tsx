@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { ListContent } from '@/components/common/ListContent';
+import { PagedCardList } from '@/components/common/PagedCardList';
 import { Screen } from '@/components/common/Screen';
+import { ScrollArea } from '@/components/common/ScrollArea';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { GiftCardRow } from '@/components/giftCards/GiftCardRow';
-import { PagedCardList } from '@/components/loyalty/PagedCardList';
 import { spacing } from '@/constants/theme';
 import { mergeGiftCards } from '@/domain/giftCards/giftCards';
 import type { GiftCard } from '@/domain/giftCards/types';
@@ -49,11 +49,6 @@ function GiftCardList({ memberId, direction }: { memberId: string; direction: Gi
   const navigation = useNavigation();
   const unredeemedQuery = useUnredeemedGiftCards(memberId, direction);
   const { query, loadMore, isLoadingMore } = useRedeemedGiftCards(memberId, direction);
-  const skeleton = (
-    <View style={styles.section}>
-      <ListSkeleton />
-    </View>
-  );
 
   function renderCards(cards: GiftCard[]) {
     return cards.length > 0 ? (
@@ -65,24 +60,26 @@ function GiftCardList({ memberId, direction }: { memberId: string; direction: Gi
         isLoadingMore={isLoadingMore}
       />
     ) : (
-      <EmptyState
-        illustration="giftBox"
-        title={t(`giftCards.list.empty.${direction}.title`)}
-        message={t(`giftCards.list.empty.${direction}.message`)}
-        actionLabel={t(`giftCards.list.empty.${direction}.action`)}
-        onActionPress={() => navigation.navigate('GiftCards', undefined, { pop: true })}
-      />
+      <ScrollArea>
+        <EmptyState
+          illustration="giftBox"
+          title={t(`giftCards.list.empty.${direction}.title`)}
+          message={t(`giftCards.list.empty.${direction}.message`)}
+          actionLabel={t(`giftCards.list.empty.${direction}.action`)}
+          onActionPress={() => navigation.navigate('GiftCards', undefined, { pop: true })}
+        />
+      </ScrollArea>
     );
   }
 
   return (
-    <QueryContent query={unredeemedQuery} skeleton={skeleton}>
+    <ListContent query={unredeemedQuery}>
       {(unredeemedCards) => (
-        <QueryContent query={query} skeleton={skeleton}>
+        <ListContent query={query}>
           {(redeemedCards) => renderCards(mergeGiftCards(unredeemedCards, redeemedCards))}
-        </QueryContent>
+        </ListContent>
       )}
-    </QueryContent>
+    </ListContent>
   );
 }
 

@@ -6,7 +6,7 @@ import type { ScrollView } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { DiscardDialog } from '@/components/common/DiscardDialog';
-import { EmptyState } from '@/components/common/EmptyState';
+import { GuestState } from '@/components/common/GuestState';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -25,18 +25,15 @@ const MODES = ['send', 'self', 'redeem'] as const;
 
 export function GiftCardsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const member = useMember();
   if (member) return <MemberGiftCardsScreen member={member} />;
 
   return (
     <Screen title={t('giftCards.title')}>
-      <EmptyState
+      <GuestState
         illustration="giftBox"
         title={t('giftCards.guest.title')}
         message={t('giftCards.guest.message')}
-        actionLabel={t('common.signIn')}
-        onActionPress={() => navigation.navigate('SignIn')}
       />
     </Screen>
   );
@@ -99,13 +96,7 @@ function MemberGiftCardsScreen({ member }: { member: Member }) {
           onPress={() => navigation.navigate('GiftCardList')}
         />
       </Card>
-      <DiscardDialog
-        hasChanges={purchase.hasTypedText}
-        title={t('giftCards.discard.title')}
-        message={t('giftCards.discard.message')}
-        confirmLabel={t('giftCards.discard.confirm')}
-        cancelLabel={t('giftCards.discard.cancel')}
-      />
+      <DiscardDialog subject="gift" hasChanges={purchase.hasTypedText} />
     </Screen>
   );
 }

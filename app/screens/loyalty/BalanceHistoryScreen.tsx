@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
-import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { ListContent } from '@/components/common/ListContent';
+import { PagedCardList } from '@/components/common/PagedCardList';
 import { Screen } from '@/components/common/Screen';
+import { ScrollArea } from '@/components/common/ScrollArea';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
 import { LedgerEntryRow } from '@/components/loyalty/LedgerEntryRow';
-import { PagedCardList } from '@/components/loyalty/PagedCardList';
 import { spacing } from '@/constants/theme';
 import { formatBalance } from '@/domain/loyalty/balances';
 import type { LedgerAccount, LedgerEntry } from '@/domain/loyalty/types';
@@ -38,15 +38,17 @@ export function BalanceHistoryScreen({ navigation, route }: ScreenProps<'Balance
         isLoadingMore={isLoadingMore}
       />
     ) : (
-      <EmptyState
-        illustration={isPoints ? 'emptyCup' : 'giftBox'}
-        title={t(`loyalty.history.empty.${account}.title`)}
-        message={t(`loyalty.history.empty.${account}.message`)}
-        actionLabel={t(`loyalty.history.empty.${account}.action`)}
-        onActionPress={() =>
-          isPoints ? navigation.popTo('Tabs', { screen: 'Menu' }) : navigation.popTo('GiftCards')
-        }
-      />
+      <ScrollArea>
+        <EmptyState
+          illustration={isPoints ? 'emptyCup' : 'giftBox'}
+          title={t(`loyalty.history.empty.${account}.title`)}
+          message={t(`loyalty.history.empty.${account}.message`)}
+          actionLabel={t(`loyalty.history.empty.${account}.action`)}
+          onActionPress={() =>
+            isPoints ? navigation.popTo('Tabs', { screen: 'Menu' }) : navigation.popTo('GiftCards')
+          }
+        />
+      </ScrollArea>
     );
   }
 
@@ -62,16 +64,7 @@ export function BalanceHistoryScreen({ navigation, route }: ScreenProps<'Balance
           onChange={setAccount}
         />
       </View>
-      <QueryContent
-        query={query}
-        skeleton={
-          <View style={styles.section}>
-            <ListSkeleton />
-          </View>
-        }
-      >
-        {renderEntries}
-      </QueryContent>
+      <ListContent query={query}>{renderEntries}</ListContent>
     </Screen>
   );
 }

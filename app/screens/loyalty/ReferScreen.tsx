@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
+import { PagedCardList } from '@/components/common/PagedCardList';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { CodeCard } from '@/components/loyalty/CodeCard';
-import { PagedCardList } from '@/components/loyalty/PagedCardList';
 import { ReferralHero } from '@/components/loyalty/ReferralHero';
 import { ReferralRow } from '@/components/loyalty/ReferralRow';
 import { ReferralSteps } from '@/components/loyalty/ReferralSteps';

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { EmptyState } from '@/components/common/EmptyState';
-import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { BrowseMenuState } from '@/components/common/BrowseMenuState';
+import { ListContent } from '@/components/common/ListContent';
+import { PagedCardList } from '@/components/common/PagedCardList';
 import { Screen } from '@/components/common/Screen';
-import { PagedCardList } from '@/components/loyalty/PagedCardList';
+import { ScrollArea } from '@/components/common/ScrollArea';
 import { VoucherCard } from '@/components/loyalty/VoucherCard';
-import { spacing } from '@/constants/theme';
 import type { Voucher } from '@/domain/loyalty/types';
 import { isVoucherActive } from '@/domain/loyalty/vouchers';
 import { useNow } from '@/hooks/common/useNow';
@@ -36,30 +34,19 @@ export function UsedVouchersScreen({ navigation }: ScreenProps<'UsedVouchers'>) 
         isLoadingMore={isLoadingMore}
       />
     ) : (
-      <EmptyState
-        illustration="fruitGroup"
-        title={t('loyalty.vouchers.pastEmptyTitle')}
-        message={t('loyalty.vouchers.pastEmptyMessage')}
-        actionLabel={t('common.browseMenu')}
-        onActionPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
-      />
+      <ScrollArea>
+        <BrowseMenuState
+          illustration="fruitGroup"
+          title={t('loyalty.vouchers.pastEmptyTitle')}
+          message={t('loyalty.vouchers.pastEmptyMessage')}
+        />
+      </ScrollArea>
     );
   }
 
   return (
     <Screen title={t('loyalty.vouchers.pastTitle')} body="fixed">
-      <QueryContent
-        query={query}
-        skeleton={
-          <View style={styles.skeleton}>
-            <ListSkeleton />
-          </View>
-        }
-      >
-        {renderVouchers}
-      </QueryContent>
+      <ListContent query={query}>{renderVouchers}</ListContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { paddingHorizontal: spacing.lg } });

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ScreenProps } from '@/app/navigation/types';
 import { CART_BAR_CLEARANCE, CartBar } from '@/components/cart/CartBar';
+import { BrowseMenuState } from '@/components/common/BrowseMenuState';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
-import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Screen } from '@/components/common/Screen';
@@ -15,7 +14,7 @@ import { usePricedFavourites, type PricedFavourite } from '@/hooks/menu/usePrice
 import { useBottomInset } from '@/hooks/theme/useBottomInset';
 
 /** `MAX_FAVOURITE_COUNT` bounds the list, so it needs no virtualisation. */
-export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>) {
+export function FavouritesScreen() {
   const { t } = useTranslation();
   const entries = usePricedFavourites();
   const { isError, refetch } = useFavouritesQuery();
@@ -39,12 +38,10 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>) {
     }
     if (entries.length === 0) {
       return (
-        <EmptyState
+        <BrowseMenuState
           illustration="twoCups"
           title={t('menu.favourites.emptyTitle')}
           message={t('menu.favourites.emptyMessage')}
-          actionLabel={t('common.browseMenu')}
-          onActionPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
         />
       );
     }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
-import { EmptyState } from '@/components/common/EmptyState';
+import { BrowseMenuState } from '@/components/common/BrowseMenuState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
@@ -15,7 +15,7 @@ import { useCartStore } from '@/hooks/common/useAppStores';
 import { useMenuItemsById } from '@/hooks/common/useCatalog';
 import { useOfferedItems } from '@/hooks/menu/useOfferedItems';
 
-export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>) {
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
   const { t } = useTranslation();
   const { itemId, cartLineKey, selection } = route.params;
   const itemsById = useMenuItemsById();
@@ -41,11 +41,9 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
         </SkeletonGroup>
       )}
       {itemsById && (
-        <EmptyState
+        <BrowseMenuState
           title={t('menu.problems.removed')}
           message={t('menu.item.removedMessage')}
-          actionLabel={t('common.browseMenu')}
-          onActionPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
         />
       )}
     </Screen>

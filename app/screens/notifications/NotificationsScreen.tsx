@@ -1,24 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import type { ScreenProps } from '@/app/navigation/types';
-import { EmptyState } from '@/components/common/EmptyState';
+import { BrowseMenuState } from '@/components/common/BrowseMenuState';
+import { GuestState } from '@/components/common/GuestState';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
+import { PagedCardList } from '@/components/common/PagedCardList';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { PushPermissionNotice } from '@/components/notifications/PushPermissionNotice';
-import { spacing } from '@/constants/theme';
 import { useMemberId } from '@/hooks/common/useSession';
 import { useMarkAllAsReadOnBlur, useNotifications } from '@/hooks/notifications/useNotifications';
 import { useNotificationTarget } from '@/hooks/notifications/useNotificationTarget';
-import { useBottomInset } from '@/hooks/theme/useBottomInset';
 
-export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
+export function NotificationsScreen() {
   const { t } = useTranslation();
   const isGuest = useMemberId() === undefined;
-  const bottomInset = useBottomInset();
   const { query, loadMore, isLoadingMore } = useNotifications();
   const { openTarget } = useNotificationTarget();
   useMarkAllAsReadOnBlur();
@@ -26,16 +22,14 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   if (query.data?.length) {
     return (
       <Screen title={t('notifications.title')} body="fixed">
-        <FlashList
+        <PagedCardList
+          label={t('notifications.title')}
           data={query.data}
-          keyExtractor={({ id }) => id}
+
           renderItem={({ item }) => <NotificationRow notification={item} onOpen={openTarget} />}
           ListHeaderComponent={PushPermissionNotice}
-          ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={1} /> : null}
           onEndReached={loadMore}
-          // A new first row must scroll into view, not stay above it.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ ...styles.list, paddingBottom: bottomInset + spacing.md }}
+          isLoadingMore={isLoadingMore}
         />
       </Screen>
     );
@@ -44,21 +38,17 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   return (
     <Screen title={t('notifications.title')}>
       {isGuest ? (
-        <EmptyState
+        <GuestState
           illustration="giftBox"
           title={t('notifications.guestTitle')}
           message={t('notifications.guestBody')}
-          actionLabel={t('common.signIn')}
-          onActionPress={() => navigation.navigate('SignIn')}
         />
       ) : (
         <QueryContent query={query} skeleton={<ListSkeleton rowCount={5} />}>
           {() => (
-            <EmptyState
+            <BrowseMenuState
               title={t('notifications.emptyTitle')}
               message={t('notifications.emptyBody')}
-              actionLabel={t('common.browseMenu')}
-              onActionPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
             />
           )}
         </QueryContent>
@@ -66,7 +56,3 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

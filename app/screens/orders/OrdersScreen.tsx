@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CartBar } from '@/components/cart/CartBar';
-import { EmptyState } from '@/components/common/EmptyState';
+import { BrowseMenuState } from '@/components/common/BrowseMenuState';
+import { GuestState } from '@/components/common/GuestState';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
@@ -14,7 +14,6 @@ import { usePastOrders } from '@/hooks/orders/useOrderHistory';
 
 export function OrdersScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isGuest = useMemberId() === undefined;
   const { data: activeOrders = [] } = useActiveOrders();
   const { query, loadMore, isLoadingMore } = usePastOrders();
@@ -23,12 +22,10 @@ export function OrdersScreen() {
   if (isGuest) {
     return (
       <Screen {...screenProps}>
-        <EmptyState
+        <GuestState
           illustration="twoCups"
           title={t('orders.guestTitle')}
           message={t('orders.guestMessage')}
-          actionLabel={t('common.signIn')}
-          onActionPress={() => navigation.navigate('SignIn')}
         />
       </Screen>
     );
@@ -50,12 +47,7 @@ export function OrdersScreen() {
       <ActiveOrderCards />
       <QueryContent query={query} skeleton={<ListSkeleton rowCount={5} />}>
         {() => (
-          <EmptyState
-            title={t('orders.emptyTitle')}
-            message={t('orders.emptyMessage')}
-            actionLabel={t('common.browseMenu')}
-            onActionPress={() => navigation.navigate('Tabs', { screen: 'Menu' })}
-          />
+          <BrowseMenuState title={t('orders.emptyTitle')} message={t('orders.emptyMessage')} />
         )}
       </QueryContent>
     </Screen>

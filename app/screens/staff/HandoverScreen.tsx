@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { ListContent } from '@/components/common/ListContent';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { Text } from '@/components/common/Text';
@@ -57,14 +56,7 @@ export function HandoverScreen({ navigation }: ScreenProps<'StaffHandover'>) {
           placeholder={t('staff.handover.search')}
         />
       </View>
-      <QueryContent
-        query={ordersQuery}
-        skeleton={
-          <View style={styles.section}>
-            <ListSkeleton />
-          </View>
-        }
-      >
+      <ListContent query={ordersQuery}>
         {(orders) => (
           <SearchResultList
             rows={searchQueue(buildQueueColumns(orders, now), searchText)}
@@ -72,7 +64,7 @@ export function HandoverScreen({ navigation }: ScreenProps<'StaffHandover'>) {
             emptyState={emptyState}
           />
         )}
-      </QueryContent>
+      </ListContent>
       {selectedEntry && (
         <HandoverDialog
           entry={selectedEntry}

@@ -67,7 +67,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'StaffScanner'>) {
       </View>
 
       {permission === 'denied' && (
-        <Button label={t('staff.scanner.openSettings')} onPress={openSettings} />
+        <Button label={t('common.openSettings')} onPress={openSettings} />
       )}
       {handover || error ? (
         <Button

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { ListContent } from '@/components/common/ListContent';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -59,14 +58,7 @@ export function SoldOutScreen() {
           ]}
         />
       </View>
-      <QueryContent
-        query={menuQuery}
-        skeleton={
-          <View style={styles.section}>
-            <ListSkeleton />
-          </View>
-        }
-      >
+      <ListContent query={menuQuery}>
         {() => (
           <SearchResultList
             rows={sections.flatMap((section) => section.items)}
@@ -88,7 +80,7 @@ export function SoldOutScreen() {
             }
           />
         )}
-      </QueryContent>
+      </ListContent>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { ListContent } from '@/components/common/ListContent';
 import { Screen } from '@/components/common/Screen';
 import { CancelOrderSheet } from '@/components/staff/CancelOrderSheet';
 import { ColumnTabs } from '@/components/staff/ColumnTabs';
@@ -83,7 +83,7 @@ export function StaffQueueScreen({ navigation }: ScreenProps<'StaffQueue'>) {
         </View>
       }
     >
-      <QueryContent query={query} skeleton={<QueueSkeleton />}>
+      <ListContent query={query} skeleton={<QueueSkeleton />}>
         {() => (
           <QueuePager
             ref={pager}
@@ -93,7 +93,7 @@ export function StaffQueueScreen({ navigation }: ScreenProps<'StaffQueue'>) {
             )}
           />
         )}
-      </QueryContent>
+      </ListContent>
       {modal?.name === 'pause' && <PauseSheet onClose={closeModal} />}
       {modal?.name === 'cancel' && <CancelOrderSheet entry={modal.entry} onClose={closeModal} />}
       {modal?.name === 'handover' && (

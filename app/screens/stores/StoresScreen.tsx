@@ -1,14 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
-import { ListSkeleton } from '@/components/common/ListSkeleton';
-import { QueryContent } from '@/components/common/QueryContent';
+import { ListContent } from '@/components/common/ListContent';
 import { Screen } from '@/components/common/Screen';
 import { MapSheetLayout } from '@/components/stores/MapSheetLayout';
 import { StoreCard } from '@/components/stores/StoreCard';
@@ -103,14 +101,7 @@ export function StoresScreen({ navigation }: ScreenProps<'Stores'>) {
           </>
         }
       >
-        <QueryContent
-          query={storesQuery}
-          skeleton={
-            <View style={listPadding}>
-              <ListSkeleton />
-            </View>
-          }
-        >
+        <ListContent query={storesQuery}>
           {() => (
             <FlashList
               ref={list}
@@ -140,7 +131,7 @@ export function StoresScreen({ navigation }: ScreenProps<'Stores'>) {
               )}
             />
           )}
-        </QueryContent>
+        </ListContent>
       </MapSheetLayout>
       <SoldOutDialog storeChange={storeChange} />
     </Screen>

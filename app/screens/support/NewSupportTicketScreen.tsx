@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { Button } from '@/components/common/Button';
+import { DiscardDialog } from '@/components/common/DiscardDialog';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { DraftGuard } from '@/components/support/DraftGuard';
 import { LinkedOrderField } from '@/components/support/LinkedOrderField';
 import { RatingPicker } from '@/components/support/RatingPicker';
 import { TopicPicker } from '@/components/support/TopicPicker';
@@ -32,7 +32,7 @@ export function NewSupportTicketScreen({ navigation, route }: ScreenProps<'NewSu
       navigation.replace('SupportThread', { ticketId });
     }
   });
-  // In an effect, so that DraftGuard has rendered without a draft before the screen closes.
+  // In an effect, so that DiscardDialog has rendered without a draft before the screen closes.
   useEffect(() => {
     if (creation.data) leaveForm(creation.data.ticketId);
   }, [creation.data]);
@@ -76,7 +76,7 @@ export function NewSupportTicketScreen({ navigation, route }: ScreenProps<'NewSu
         placeholder={t(isFeedback ? 'support.commentPlaceholder' : 'support.messagePlaceholder')}
         formatError={() => t('support.messageRequired')}
       />
-      <DraftGuard hasDraft={form.hasDraft} />
+      <DiscardDialog subject="message" hasChanges={form.hasDraft} />
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/components/common/EmptyState';
+import { GuestState } from '@/components/common/GuestState';
 import { ListSkeleton } from '@/components/common/ListSkeleton';
+import { PagedCardList } from '@/components/common/PagedCardList';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
@@ -13,21 +13,18 @@ import { TicketCard } from '@/components/support/TicketCard';
 import { spacing } from '@/constants/theme';
 import { useMemberId } from '@/hooks/common/useSession';
 import { useSupportTickets } from '@/hooks/support/useSupportTickets';
-import { useBottomInset } from '@/hooks/theme/useBottomInset';
 
-export function SupportScreen({ navigation }: ScreenProps<'Support'>) {
+export function SupportScreen() {
   const { t } = useTranslation();
   const isGuest = useMemberId() === undefined;
 
   return (
     <Screen title={t('support.title')} body={isGuest ? 'scroll' : 'fixed'}>
       {isGuest ? (
-        <EmptyState
+        <GuestState
           illustration="twoCups"
           title={t('support.guestTitle')}
           message={t('support.guestBody')}
-          actionLabel={t('common.signIn')}
-          onActionPress={() => navigation.navigate('SignIn')}
         />
       ) : (
         <TicketList />
@@ -38,13 +35,13 @@ export function SupportScreen({ navigation }: ScreenProps<'Support'>) {
 
 function TicketList() {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
   const { query, loadMore, isLoadingMore } = useSupportTickets();
 
   return (
-    <FlashList
+    <PagedCardList
+      label={t('support.conversations')}
       data={query.data}
-      keyExtractor={({ id }) => id}
+
       renderItem={({ item }) => <TicketCard ticket={item} />}
       ListHeaderComponent={
         <View style={styles.header}>
@@ -63,16 +60,12 @@ function TicketList() {
           )}
         </QueryContent>
       }
-      ListFooterComponent={isLoadingMore ? <ListSkeleton rowCount={1} /> : null}
       onEndReached={loadMore}
-      // A ticket that moves to the top must scroll into view, not stay above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...styles.list, paddingBottom: bottomInset + spacing.md }}
+      isLoadingMore={isLoadingMore}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: { gap: spacing.md, marginBottom: spacing.md },
 });

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
-import { Spinner } from '@/components/common/Spinner';
 import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/theme/useBottomInset';
 
+import { Spinner } from './Spinner';
+
 interface PagedCardListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'data' | 'renderItem' | 'ListHeaderComponent'
+  'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   label: string;
   isLoadingMore: boolean;
