@@ -3,30 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { Illustration } from '@/components/common/Illustration';
 import { Text } from '@/components/common/Text';
-import { spacing, type ColorName } from '@/constants/theme';
+import type { IllustrationName } from '@/constants/illustrations';
+import { spacing } from '@/constants/theme';
 import type { Member } from '@/domain/accounts/types';
-import { formatSen } from '@/domain/common/money';
+import { formatInteger, formatSen } from '@/domain/common/money';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 interface BalanceTileProps {
-  icon: IconName;
-  iconTone: ColorName;
+  illustration: IllustrationName;
   label: string;
   value: string;
   onPress: () => void;
 }
 
-function BalanceTile({ icon, iconTone, label, value, onPress }: BalanceTileProps) {
+function BalanceTile({ illustration, label, value, onPress }: BalanceTileProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <Card aria-label={`${label}, ${value}`} onPress={onPress} padding={14} style={styles.tile}>
-      <View style={styles.labelRow}>
-        <Icon name={icon} size={16} tone={iconTone} />
-        <Text variant="secondary" style={styles.label}>
-          {label}
-        </Text>
+    <Card
+      aria-label={`${label}, ${value}`}
+      onPress={onPress}
+      padding={spacing.md}
+      style={styles.tile}
+    >
+      <Illustration name={illustration} size={isNarrow ? 32 : 46} />
+      <View style={styles.text}>
+        <Text variant="secondary">{label}</Text>
+        <Text variant={isNarrow ? 'cardTitle' : 'section'}>{value}</Text>
       </View>
-      <Text variant="section">{value}</Text>
     </Card>
   );
 }
@@ -37,15 +42,13 @@ export function BalanceTiles({ member }: { member: Member }) {
   return (
     <View style={styles.tiles}>
       <BalanceTile
-        icon="star"
-        iconTone="star"
+        illustration="twoCups"
         label={t('profile.points')}
-        value={String(member.points)}
+        value={formatInteger(member.points)}
         onPress={() => navigation.navigate('Tabs', { screen: 'Rewards' }, { pop: true })}
       />
       <BalanceTile
-        icon="wallet"
-        iconTone="link"
+        illustration="giftBox"
         label={t('profile.giftBalance')}
         value={formatSen(member.giftBalanceSen)}
         onPress={() => navigation.navigate('GiftCards')}
@@ -56,7 +59,12 @@ export function BalanceTiles({ member }: { member: Member }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, minWidth: '45%', gap: 2 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flexShrink: 1 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
 });

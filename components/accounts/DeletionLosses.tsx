@@ -5,7 +5,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Text } from '@/components/common/Text';
 import type { Member } from '@/domain/accounts/types';
-import { formatSen } from '@/domain/common/money';
+import { formatInteger, formatSen } from '@/domain/common/money';
 import type { Order } from '@/domain/orders/types';
 
 import { RowSection } from './RowSection';
@@ -26,7 +26,7 @@ export function DeletionLosses({ member, activeOrders }: DeletionLossesProps) {
           icon="star"
           title={t('profile.points')}
           subtitle={t('profile.deletion.pointsNote')}
-          trailing={<Text variant="cardTitle">{member.points}</Text>}
+          trailing={<Text variant="cardTitle">{formatInteger(member.points)}</Text>}
         />
         <ListRow
           icon="wallet"

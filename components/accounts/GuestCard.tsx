@@ -7,10 +7,12 @@ import { Card } from '@/components/common/Card';
 import { Illustration } from '@/components/common/Illustration';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 export function GuestCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -18,7 +20,7 @@ export function GuestCard() {
           <Text variant="heading">{t('profile.guest.cardTitle')}</Text>
           <Text tone="secondaryText">{t('profile.guest.cardMessage')}</Text>
         </View>
-        <Illustration name="twoCups" size={104} />
+        <Illustration name="twoCups" size={isNarrow ? 72 : 104} />
       </View>
       <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignIn')} />
     </Card>

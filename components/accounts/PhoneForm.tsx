@@ -3,13 +3,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
-import { FormTextField } from '@/components/common/FormTextField';
 import { phoneFormSchema } from '@/domain/accounts/forms';
-import { COUNTRY_CALLING_CODE, formatMobileNumber } from '@/domain/accounts/phone';
+import { formatNationalNumber } from '@/domain/accounts/phone';
 import { MAX_PHONE_INPUT_LENGTH } from '@/domain/accounts/schemas';
 import { useSendCode } from '@/hooks/accounts/useSendCode';
 import { useFailureText } from '@/hooks/common/useFailureText';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
+
+import { MobileNumberField } from './MobileNumberField';
 
 interface PhoneFormProps {
   /** E.164, or empty. */
@@ -25,9 +26,7 @@ export function PhoneForm({ initialPhone, onCodeSent, autoFocus }: PhoneFormProp
   const sending = useSendCode();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(phoneFormSchema),
-    defaultValues: {
-      phone: formatMobileNumber(initialPhone).replace(COUNTRY_CALLING_CODE, '').trim(),
-    },
+    defaultValues: { phone: formatNationalNumber(initialPhone) },
   });
 
   const sendCode = handleSubmit(({ phone }) => {
@@ -36,16 +35,12 @@ export function PhoneForm({ initialPhone, onCodeSent, autoFocus }: PhoneFormProp
 
   return (
     <>
-      <FormTextField
+      <MobileNumberField
         control={control}
         name="phone"
         label={t('accounts.phone.label')}
         isLabelHidden
-        prefix={COUNTRY_CALLING_CODE}
-        placeholder={t('accounts.phone.placeholder')}
-        formatError={() => t('failures.invalidPhone')}
         error={sending.error ? getFailureText(sending.error) : undefined}
-        keyboardType="phone-pad"
         autoComplete="tel"
         autoFocus={autoFocus}
         maxLength={MAX_PHONE_INPUT_LENGTH}

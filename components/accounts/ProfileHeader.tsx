@@ -11,13 +11,17 @@ import { getInitials } from '@/domain/accounts/name';
 import { formatMobileNumber } from '@/domain/accounts/phone';
 import type { Member } from '@/domain/accounts/types';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 const AVATAR_SIZE = 64;
+/** The header does not scroll, so its text scales less than the content below it. */
+const MAX_FONT_SCALE = 1.4;
 
 export function ProfileHeader({ member }: { member: Member | undefined }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
 
   function getSubtitle(): string {
     if (!member) return t('profile.guest.subtitle');
@@ -38,10 +42,22 @@ export function ProfileHeader({ member }: { member: Member | undefined }) {
           )}
         </View>
         <View style={styles.identity}>
-          <Text role="heading" variant="title" tone="onPrimary" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            tone="onPrimary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {member?.name ?? t('profile.guest.title')}
           </Text>
-          <Text tone="onPrimary">{getSubtitle()}</Text>
+          <Text
+            variant={isNarrow ? 'caption' : 'body'}
+            tone="onPrimary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {getSubtitle()}
+          </Text>
         </View>
         {member && (
           <IconButton

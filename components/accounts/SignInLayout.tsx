@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
   logo: { flex: 1, alignItems: 'center', marginRight: MIN_TOUCH_SIZE },
   illustrations: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-  content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
+  content: { paddingTop: spacing.xl },
 });

@@ -15,10 +15,10 @@ export function SigningInStep() {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   return (
-    <SignInLayout navigationIcon="close" onNavigationPress={navigation.goBack}>
+    <SignInLayout navigationIcon="close" onNavigationPress={navigation.goBack} hasIllustration>
       <View style={styles.progress}>
         <Spinner size={32} />
-        <Text aria-live="polite" variant="cardTitle" align="center">
+        <Text aria-live="polite" variant="section" align="center">
           {t(isOffline ? 'accounts.offline' : 'accounts.signIn.inProgress')}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Illustration } from '@/components/common/Illustration';
 import { Logo } from '@/components/common/Logo';
@@ -7,10 +7,11 @@ import { Text } from '@/components/common/Text';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 const ILLUSTRATION_SIZE = 156;
 const COMPACT_ILLUSTRATION_SIZE = 108;
-const MIN_WIDTH_FOR_FULL_ILLUSTRATION = 360;
+const MAX_FONT_SCALE = 1.4;
 
 interface GiftCardFaceProps {
   caption: string;
@@ -21,8 +22,7 @@ interface GiftCardFaceProps {
 export function GiftCardFace({ caption, amountText, isCompact }: GiftCardFaceProps) {
   const styles = useStyles();
   const { gradients } = useAppTheme();
-  const { width } = useWindowDimensions();
-  const hasCompactIllustration = isCompact || width < MIN_WIDTH_FOR_FULL_ILLUSTRATION;
+  const hasCompactIllustration = useIsNarrow() || isCompact;
 
   return (
     <LinearGradient
@@ -31,13 +31,18 @@ export function GiftCardFace({ caption, amountText, isCompact }: GiftCardFacePro
       end={{ x: 1, y: 0.7 }}
       style={styles.card}
     >
+      <View style={styles.circle} />
       <View style={styles.text}>
         <Logo size={22} isOnColor />
         <View accessible>
-          <Text variant="label" tone="onPrimary">
+          <Text variant="label" tone="onPrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {caption}
           </Text>
-          <Text variant={isCompact ? 'pageTitle' : 'display'} tone="onPrimary">
+          <Text
+            variant={isCompact ? 'pageTitle' : 'display'}
+            tone="onPrimary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {amountText}
           </Text>
         </View>
@@ -50,7 +55,7 @@ export function GiftCardFace({ caption, amountText, isCompact }: GiftCardFacePro
   );
 }
 
-const useStyles = createThemedStyles(({ shadows }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,6 +65,15 @@ const useStyles = createThemedStyles(({ shadows }) => ({
     overflow: 'hidden',
     boxShadow: shadows.raised,
   },
-  // It never shrinks: with large text, the illustration is clipped and the amount stays whole.
+  circle: {
+    position: 'absolute',
+    top: -60,
+    left: '62%',
+    width: 250,
+    height: 250,
+    borderRadius: radius.pill,
+    backgroundColor: colors.overlayLight,
+  },
+  // It never shrinks: with a long amount, the illustration is clipped and the amount stays whole.
   text: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: spacing.md },
 }));

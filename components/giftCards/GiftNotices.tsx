@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Illustration } from '@/components/common/Illustration';
 import { Notice } from '@/components/common/Notice';
+import { Text } from '@/components/common/Text';
+import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { usePendingGiftPayments, useUnredeemedGiftCards } from '@/hooks/giftCards/useGiftCards';
 
@@ -36,16 +42,24 @@ export function ReceivedGiftNotices({ memberId }: { memberId: string }) {
   const { data: cards = [] } = useUnredeemedGiftCards(memberId, 'received');
 
   return cards.slice(0, MAX_RECEIVED_NOTICE_COUNT).map(({ id, senderName, amountSen }) => (
-    <Notice
-      key={id}
-      tone="success"
-      icon="gift"
-      title={t('giftCards.waiting.title', {
-        name: senderName ?? t('giftCards.card.friend'),
-        amountSen,
-      })}
-      actionLabel={t('giftCards.waiting.open')}
-      onActionPress={() => navigation.navigate('GiftCardDetail', { giftCardId: id })}
-    />
+    <Card key={id} padding={spacing.md} style={styles.gift}>
+      <Illustration name="giftBox" size={44} />
+      <Text variant="cardTitle" style={styles.title}>
+        {t('giftCards.waiting.title', {
+          name: senderName ?? t('giftCards.card.friend'),
+          amountSen,
+        })}
+      </Text>
+      <Button
+        label={t('giftCards.waiting.open')}
+        isCompact
+        onPress={() => navigation.navigate('GiftCardDetail', { giftCardId: id })}
+      />
+    </Card>
   ));
 }
+
+const styles = StyleSheet.create({
+  gift: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+});

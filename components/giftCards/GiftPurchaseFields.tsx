@@ -2,13 +2,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MobileNumberField } from '@/components/accounts/MobileNumberField';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Notice } from '@/components/common/Notice';
 import { OptionTile } from '@/components/common/OptionTile';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { PaymentMethodPicker } from '@/components/payments/PaymentMethodPicker';
 import { spacing } from '@/constants/theme';
-import { COUNTRY_CALLING_CODE } from '@/domain/accounts/phone';
 import { formatSenCompact } from '@/domain/common/money';
 import { MAX_GIFT_INPUT_LENGTH, MAX_GIFT_MESSAGE_LENGTH } from '@/domain/giftCards/api';
 import { GIFT_CARD_AMOUNTS_SEN } from '@/domain/giftCards/types';
@@ -56,15 +56,11 @@ function RecipientFields({ control }: FormProps) {
 
   return (
     <>
-      <FormTextField
+      <MobileNumberField
         control={control}
         name="recipientPhone"
         label={t('giftCards.purchase.recipient')}
-        prefix={COUNTRY_CALLING_CODE}
-        placeholder={t('giftCards.purchase.recipientPlaceholder')}
         hint={t('giftCards.purchase.recipientHint')}
-        formatError={() => t('failures.invalidPhone')}
-        keyboardType="phone-pad"
         // Autofill would offer the buyer's own number.
         autoComplete="off"
         maxLength={MAX_GIFT_INPUT_LENGTH}

@@ -31,7 +31,7 @@ export function GiftPurchaseFooter({
       {/* The recipient's fields push the payment method picker below the visible area. */}
       {isGift && !disabledReason && (
         <View style={styles.method}>
-          <Text variant="secondary" style={styles.methodText}>
+          <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.methodText}>
             {t('giftCards.purchase.payingWith', { method })}
           </Text>
           <TextLink label={t('common.change')} onPress={onChangeMethod} />

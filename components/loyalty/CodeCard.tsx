@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { radius, spacing } from '@/constants/theme';
 import { useCodeSharing } from '@/hooks/loyalty/useCodeSharing';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 const MAX_LARGE_CODE_LENGTH = 10;
 
@@ -14,6 +15,7 @@ export function CodeCard({ label, code }: { label: string; code: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { copyCode } = useCodeSharing();
+  const longCodeVariant = useIsNarrow() ? 'label' : 'cardTitle';
 
   return (
     <View style={styles.card}>
@@ -21,7 +23,8 @@ export function CodeCard({ label, code }: { label: string; code: string }) {
         <Text variant="secondary">{label}</Text>
         <Text
           selectable
-          variant={code.length > MAX_LARGE_CODE_LENGTH ? 'cardTitle' : 'title'}
+          variant={code.length > MAX_LARGE_CODE_LENGTH ? longCodeVariant : 'title'}
+          weight="extraBold"
           style={styles.code}
         >
           {code}

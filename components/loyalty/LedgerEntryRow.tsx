@@ -10,6 +10,8 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import { formatBalance, formatBalanceChange } from '@/domain/loyalty/balances';
 import type { LedgerEntry, LedgerReason } from '@/domain/loyalty/types';
+import { useTimestampText } from '@/hooks/common/useTimestampText';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 const REASON_ICONS: Record<LedgerReason, IconName> = {
   orderCollected: 'star',
@@ -24,6 +26,8 @@ const REASON_ICONS: Record<LedgerReason, IconName> = {
 export const LedgerEntryRow = memo(function LedgerEntryRow({ entry }: { entry: LedgerEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const time = useTimestampText(entry.createdAt);
   const { account, amount, reason, orderId, giftCardId } = entry;
   const isCredit = amount > 0;
   const hasSource = Boolean(orderId ?? giftCardId);
@@ -35,7 +39,7 @@ export const LedgerEntryRow = memo(function LedgerEntryRow({ entry }: { entry: L
 
   return (
     <Card padding={spacing.md} onPress={hasSource ? openSource : undefined} style={styles.row}>
-      <IconTile icon={REASON_ICONS[reason]} tone={isCredit ? 'success' : 'brand'} />
+      {!isNarrow && <IconTile icon={REASON_ICONS[reason]} tone={isCredit ? 'success' : 'brand'} />}
       <View style={styles.text}>
         <View style={styles.line}>
           <Text variant="label" weight="bold" style={styles.text}>
@@ -47,7 +51,7 @@ export const LedgerEntryRow = memo(function LedgerEntryRow({ entry }: { entry: L
         </View>
         {entry.note ? <Text>{entry.note}</Text> : null}
         <View style={[styles.line, styles.details]}>
-          <Text variant="caption">{t('loyalty.history.time', { at: entry.createdAt })}</Text>
+          <Text variant="caption">{time}</Text>
           <Text variant="caption">
             {t('loyalty.history.balanceAfter', {
               balance: formatBalance(account, entry.balanceAfter),

@@ -10,9 +10,10 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import type { Member } from '@/domain/accounts/types';
-import { formatSen } from '@/domain/common/money';
+import { formatInteger, formatSen } from '@/domain/common/money';
 import { useMember } from '@/hooks/common/useSession';
 import { useRewardProgress } from '@/hooks/loyalty/useRewardProgress';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 /** Home's summary of a member's balances, or the sign-in banner for a guest. */
 export function PointsSummaryCard() {
@@ -39,7 +40,7 @@ function MemberSummary({ member: { points, giftBalanceSen } }: { member: Member 
       <View style={styles.balances}>
         <View style={styles.balance}>
           <Icon name="star" size={22} tone="star" />
-          <Text variant="title">{points}</Text>
+          <Text variant="title">{formatInteger(points)}</Text>
           <Text tone="secondaryText">{t('loyalty.points.unit', { count: points })}</Text>
         </View>
         <View style={styles.balance}>
@@ -56,10 +57,11 @@ function MemberSummary({ member: { points, giftBalanceSen } }: { member: Member 
 function SignInBanner() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
 
   return (
-    <Card padding={spacing.md} style={styles.banner}>
-      <Illustration name="twoCups" size={56} />
+    <Card padding={isNarrow ? spacing.lg : spacing.md} style={styles.banner}>
+      {!isNarrow && <Illustration name="twoCups" size={56} />}
       <View style={styles.bannerText}>
         <Text variant="cardTitle">{t('loyalty.guest.bannerTitle')}</Text>
         <Text variant="secondary">{t('loyalty.guest.bannerMessage')}</Text>

@@ -9,13 +9,16 @@ import { Illustration } from '@/components/common/Illustration';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Text } from '@/components/common/Text';
 import { radius, spacing } from '@/constants/theme';
+import { formatInteger } from '@/domain/common/money';
 import { useRewardProgress } from '@/hooks/loyalty/useRewardProgress';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 function HeroFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { gradients } = useAppTheme();
+  const isNarrow = useIsNarrow();
 
   return (
     <LinearGradient
@@ -24,9 +27,9 @@ function HeroFrame({ children }: { children: ReactNode }) {
       end={{ x: 1, y: 1 }}
       style={styles.frame}
     >
-      <View style={styles.circle} />
+      <View style={[styles.circle, isNarrow && styles.narrowCircle]} />
       <View style={styles.content}>{children}</View>
-      <Illustration name="twoCups" size={124} />
+      <Illustration name="twoCups" size={isNarrow ? 96 : 132} />
     </LinearGradient>
   );
 }
@@ -42,7 +45,7 @@ export function PointsHero({ points }: { points: number }) {
           {t('loyalty.points.yours')}
         </Text>
         <Text variant="display" tone="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
-          {points}
+          {formatInteger(points)}
         </Text>
       </View>
       <ProgressBar progress={ratio} label={t('loyalty.points.progress')} isOnPrimary />
@@ -97,6 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.headerCircle,
   },
+  narrowCircle: { right: -146 },
   content: { flex: 1, gap: spacing.sm },
   signIn: { alignSelf: 'flex-start', marginTop: spacing.xs },
 }));

@@ -11,7 +11,7 @@ import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
 import { getNotificationTarget, type NotificationTarget } from '@/domain/notifications/target';
 import type { MemberNotification, NotificationEvent } from '@/domain/notifications/types';
-import { useDateFormatter } from '@/hooks/common/useLanguage';
+import { useTimestampText } from '@/hooks/common/useTimestampText';
 import { getNotificationText } from '@/locales/notificationText';
 
 const ICONS: Record<NotificationEvent['kind'], { icon: IconName; tone: StatusTone }> = {
@@ -37,9 +37,8 @@ interface NotificationRowProps {
 export const NotificationRow = memo(function NotificationRow(props: NotificationRowProps) {
   const { event, isRead, createdAt } = props.notification;
   const { t, i18n } = useTranslation();
-  const formatDate = useDateFormatter();
   const { title, body } = getNotificationText(i18n, event);
-  const time = formatDate(createdAt, 'dateTime');
+  const time = useTimestampText(createdAt);
   const target = getNotificationTarget(event);
   const unreadLabel = isRead ? undefined : t('notifications.unread');
 
@@ -58,7 +57,7 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
           </Text>
           {unreadLabel && <Badge label={unreadLabel} tone="brand" />}
         </View>
-        <Text>{body}</Text>
+        <Text tone={isRead ? 'secondaryText' : 'text'}>{body}</Text>
         <Text variant="caption">{time}</Text>
       </View>
     </Card>

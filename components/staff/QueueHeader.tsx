@@ -17,6 +17,9 @@ import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 import { ConnectionWarning } from './ConnectionWarning';
 import { PausedBar } from './PausedBar';
 
+/** The header does not scroll, so its text scales less than the orders below it. */
+const MAX_FONT_SCALE = 1.4;
+
 interface QueueHeaderProps {
   connection: QueueConnection;
   now: Date;
@@ -48,6 +51,7 @@ export function QueueHeader({
             variant={isNarrow ? 'cardTitle' : 'section'}
             tone="onInverse"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {store?.name ?? t('staff.openQueue')}
           </Text>
@@ -56,6 +60,7 @@ export function QueueHeader({
             <Text
               variant={isNarrow ? 'caption' : 'secondary'}
               tone="onInverse"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.titles}
             >
               {t(`staff.queue.status.${status}`)}

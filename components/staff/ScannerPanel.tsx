@@ -3,8 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
-import { spacing, type ColorName } from '@/constants/theme';
+import { radius, spacing, type ColorName } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
+import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
 /** Full-strength colours, so that staff can read the outcome from across the counter. */
 const PANEL_COLORS = {
@@ -29,7 +31,9 @@ export function ScannerPanel({
   message,
   children,
 }: PropsWithChildren<ScannerPanelProps>) {
+  const styles = useStyles();
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrow();
   const { fill, content } = PANEL_COLORS[tone];
 
   return (
@@ -38,8 +42,16 @@ export function ScannerPanel({
       contentContainerStyle={styles.panel}
     >
       <View accessible role="alert" style={styles.summary}>
-        <Icon name={icon} size={72} tone={content} />
-        <Text variant="pageTitle" tone={content} align="center">
+        {isNarrow ? (
+          <Icon name={icon} size={64} tone={content} />
+        ) : (
+          <View style={[styles.halo, styles.outerHalo]}>
+            <View style={styles.halo}>
+              <Icon name={icon} size={80} tone={content} />
+            </View>
+          </View>
+        )}
+        <Text variant={isNarrow ? 'title' : 'pageTitle'} tone={content} align="center">
           {title}
         </Text>
         {message ? (
@@ -53,7 +65,7 @@ export function ScannerPanel({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     flexGrow: 1,
     width: '100%',
@@ -64,4 +76,13 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   summary: { alignItems: 'center', gap: spacing.sm },
-});
+  halo: {
+    width: 120,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.overlayLight,
+  },
+  outerHalo: { width: 164, marginBottom: spacing.md },
+}));

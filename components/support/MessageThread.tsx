@@ -36,6 +36,9 @@ export function MessageThread({ ticket }: { ticket: SupportTicket }) {
       {ticket.rating ? (
         <Card style={styles.rating}>
           <RatingStars rating={ticket.rating} size={28} />
+          <Text variant="label" tone="secondaryText">
+            {t('support.ratingNames', { returnObjects: true })[ticket.rating - 1]}
+          </Text>
         </Card>
       ) : null}
       {ticket.messages.map(({ from, text, at }, index) => (
@@ -65,6 +68,6 @@ function LinkedOrderCard({ orderId }: { orderId: string }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  rating: { alignItems: 'center' },
+  rating: { alignItems: 'center', gap: spacing.xs },
   hint: { paddingHorizontal: spacing.xxl },
 });

@@ -19,3 +19,8 @@ export function parseMobileNumber(input: string): string | null {
 export function formatMobileNumber(phone: string): string {
   return phone.replace(/^\+60(\d{2})(\d{3,4})(\d{4})$/, '+60 $1-$2 $3');
 }
+
+/** Formats "+60123456789" as "12-345 6789", for a field whose prefix shows the calling code. */
+export function formatNationalNumber(phone: string): string {
+  return formatMobileNumber(phone).replace(COUNTRY_CALLING_CODE, '').trim();
+}

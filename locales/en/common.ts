@@ -17,10 +17,16 @@ export const common = {
   increase: 'Increase {{name}}',
   decrease: 'Decrease {{name}}',
   removeNamed: 'Remove {{name}}',
+  timestamp: {
+    today: 'Today, {{at, time}}',
+    yesterday: 'Yesterday, {{at, time}}',
+    thisYear: '{{at, dayMonth}}, {{at, time}}',
+    earlier: '{{at, dateTime}}',
+  },
   offlineTitle: "You're offline",
   offlineMessage: 'Check your connection, then try again.',
   errorTitle: 'That didn’t load',
-  errorMessage: 'Something went wrong on our side. Please try again.',
+  errorMessage: 'Something went wrong on our side. Try again in a moment.',
   discard: {
     changes: {
       title: 'Discard your changes?',

@@ -10,7 +10,6 @@ export const giftCards = {
   purchase: {
     amount: 'Amount',
     recipient: 'Their mobile number',
-    recipientPlaceholder: '12-345 6789',
     recipientHint: 'Not on Petik? You’ll get a code to share with them.',
     message: 'Message',
     messagePlaceholder: 'Add a few words (optional)',

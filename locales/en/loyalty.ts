@@ -124,8 +124,6 @@ export const loyalty = {
   history: {
     title: 'History',
     accounts: { points: 'Points', giftBalanceSen: 'Gift balance' },
-    currentBalance: 'Current balance',
-    time: '{{at, dateTime}}',
     balanceAfter: 'Balance {{balance}}',
     reasons: {
       orderCollected: 'Earned on an order',

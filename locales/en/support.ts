@@ -34,7 +34,7 @@ export const support = {
   unlinkOrder: 'Remove linked order',
   recentOrders: 'Your recent orders',
   noOrders: 'You haven’t placed an order yet.',
-  orderDetail: '{{createdAt, dateTime}} · {{totalSen, money}}',
+  orderDetail: '{{createdAt, dayMonth}}, {{createdAt, time}} · {{totalSen, money}}',
   ratingQuestion: 'How are we doing?',
   ratingHint: 'Tap a star',
   ratingRequired: 'Choose 1 to 5 stars.',

@@ -17,6 +17,12 @@ export const common = {
   increase: 'Tambah {{name}}',
   decrease: 'Kurangkan {{name}}',
   removeNamed: 'Buang {{name}}',
+  timestamp: {
+    today: 'Hari ini, {{at, time}}',
+    yesterday: 'Semalam, {{at, time}}',
+    thisYear: '{{at, dayMonth}}, {{at, time}}',
+    earlier: '{{at, dateTime}}',
+  },
   offlineTitle: 'Anda di luar talian',
   offlineMessage: 'Semak sambungan anda, kemudian cuba lagi.',
   errorTitle: 'Tidak dapat dimuatkan',

@@ -12,7 +12,6 @@ export const giftCards: typeof english = {
   purchase: {
     amount: 'Jumlah',
     recipient: 'Nombor telefon penerima',
-    recipientPlaceholder: '12-345 6789',
     recipientHint: 'Bukan ahli Petik? Anda dapat kod untuk dikongsi.',
     message: 'Mesej',
     messagePlaceholder: 'Tulis sedikit ucapan (pilihan)',

@@ -126,8 +126,6 @@ export const loyalty: typeof english = {
   history: {
     title: 'Sejarah',
     accounts: { points: 'Mata', giftBalanceSen: 'Baki hadiah' },
-    currentBalance: 'Baki semasa',
-    time: '{{at, dateTime}}',
     balanceAfter: 'Baki {{balance}}',
     reasons: {
       orderCollected: 'Diperoleh daripada pesanan',

@@ -36,7 +36,7 @@ export const support: typeof english = {
   unlinkOrder: 'Buang pautan pesanan',
   recentOrders: 'Pesanan terkini anda',
   noOrders: 'Anda belum membuat pesanan.',
-  orderDetail: '{{createdAt, dateTime}} · {{totalSen, money}}',
+  orderDetail: '{{createdAt, dayMonth}}, {{createdAt, time}} · {{totalSen, money}}',
   ratingQuestion: 'Bagaimana pengalaman anda?',
   ratingHint: 'Ketik bintang',
   ratingRequired: 'Pilih 1 hingga 5 bintang.',

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import type { ScreenProps } from '@/app/navigation/types';
 import { CodeForm } from '@/components/accounts/CodeForm';
 import { PhoneForm } from '@/components/accounts/PhoneForm';
+import { SignInLayout } from '@/components/accounts/SignInLayout';
 import { StepHeading } from '@/components/accounts/StepHeading';
-import { Screen } from '@/components/common/Screen';
 import { useCloseWhen } from '@/hooks/accounts/useCloseWhen';
 import { usePhoneSteps } from '@/hooks/accounts/usePhoneSteps';
 import { useServices } from '@/hooks/common/useRuntime';
 import { useMember } from '@/hooks/common/useSession';
 import { showToast } from '@/state/toastStore';
 
-export function LinkPhoneScreen() {
+export function LinkPhoneScreen({ navigation }: ScreenProps<'LinkPhone'>) {
   const { t } = useTranslation();
   const { backend } = useServices();
   const isVerified = Boolean(useMember()?.phone);
@@ -23,7 +24,11 @@ export function LinkPhoneScreen() {
   }
 
   return (
-    <Screen title={t('accounts.phone.label')}>
+    <SignInLayout
+      navigationIcon="back"
+      onNavigationPress={navigation.goBack}
+      hasIllustration={!isCodeStep}
+    >
       {isCodeStep ? (
         <CodeForm phone={phone} submitCode={linkPhone} onChangeNumber={showPhoneStep} />
       ) : (
@@ -35,6 +40,6 @@ export function LinkPhoneScreen() {
           <PhoneForm initialPhone={phone} onCodeSent={showCodeStep} autoFocus />
         </>
       )}
-    </Screen>
+    </SignInLayout>
   );
 }

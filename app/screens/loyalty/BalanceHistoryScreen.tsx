@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@/app/navigation/types';
 import { EmptyState } from '@/components/common/EmptyState';
-import { Icon } from '@/components/common/Icon';
 import { ListContent } from '@/components/common/ListContent';
 import { PagedCardList } from '@/components/common/PagedCardList';
 import { Screen } from '@/components/common/Screen';
 import { ScrollArea } from '@/components/common/ScrollArea';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { Text } from '@/components/common/Text';
+import { GiftCardFace } from '@/components/giftCards/GiftCardFace';
 import { LedgerEntryRow } from '@/components/loyalty/LedgerEntryRow';
+import { PointsHero } from '@/components/loyalty/RewardsHero';
 import { spacing } from '@/constants/theme';
-import { formatBalance } from '@/domain/loyalty/balances';
+import { formatSen } from '@/domain/common/money';
 import type { LedgerAccount, LedgerEntry } from '@/domain/loyalty/types';
 import { useMember } from '@/hooks/common/useSession';
 import { useLedgerEntries } from '@/hooks/loyalty/useLedgerEntries';
@@ -72,23 +72,23 @@ export function BalanceHistoryScreen({ navigation, route }: ScreenProps<'Balance
 function CurrentBalance({ account }: { account: LedgerAccount }) {
   const { t } = useTranslation();
   const balance = useMember()?.[account] ?? 0;
-  const isPoints = account === 'points';
 
   return (
-    <View accessible style={styles.balance}>
-      <Text variant="secondary">{t('loyalty.history.currentBalance')}</Text>
-      <View style={styles.amount}>
-        <Icon name={isPoints ? 'star' : 'wallet'} size={28} tone={isPoints ? 'star' : 'link'} />
-        <Text variant="display" maxFontSizeMultiplier={1.2}>
-          {formatBalance(account, balance)}
-        </Text>
-      </View>
+    <View style={styles.balance}>
+      {account === 'points' ? (
+        <PointsHero points={balance} />
+      ) : (
+        <GiftCardFace
+          caption={t('giftCards.face.balance')}
+          amountText={formatSen(balance)}
+          isCompact
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  balance: { alignItems: 'center', paddingVertical: spacing.lg },
-  amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  section: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  balance: { paddingBottom: spacing.lg },
 });

@@ -71,6 +71,7 @@ export function ScannerScreen({ navigation }: ScreenProps<'StaffScanner'>) {
       )}
       {handover || error ? (
         <Button
+          variant="outline"
           icon="scan"
           label={t(handover ? 'staff.scanner.scanNext' : 'staff.scanner.scanAgain')}
           onPress={dismissResult}
