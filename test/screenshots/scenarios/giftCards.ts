@@ -5,6 +5,8 @@ import {
   startGiftPurchase,
   submitGiftPayment,
 } from '@/test/support/backend/giftCards';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 const MESSAGE = 'Congratulations on the new job!';
 
@@ -48,7 +50,7 @@ export async function captureOwnCardAndRedeeming(stage: Stage) {
   await phone.waitForText('added to your balance');
   await phone.capture('redeem-done', SCREEN_VARIANTS);
   await phone.press('For myself', 'tab');
-  await phone.capture('for-myself');
+  await phone.capture('for-myself', SCREEN_VARIANTS);
   await startGiftPurchase(member);
   await phone.waitForText('awaiting payment');
   await phone.capture('pending-payment');
@@ -58,7 +60,10 @@ export async function captureOwnCardAndRedeeming(stage: Stage) {
 
 export async function captureCardLists(stage: Stage) {
   const member = await createMember({ phone: generatePhoneNumber() });
-  const friend = await createMember({ name: 'Siti Nurhaliza', phone: generatePhoneNumber() });
+  const friend = await createMember({
+    name: 'Siti Nurhaliza binti Tarudin',
+    phone: generatePhoneNumber(),
+  });
   const phone = await openGiftCards(stage, member);
   await phone.press(/^My gift cards/);
   await phone.waitForText('No gifts sent yet');
@@ -76,13 +81,29 @@ export async function captureCardLists(stage: Stage) {
   await phone.capture('list-received');
   await phone.press('Back');
   await phone.page.getByText('Siti sent you').scrollIntoViewIfNeeded();
-  await phone.capture('gift-waiting');
+  await phone.capture('gift-waiting', ['small']);
   await phone.press('Open gift');
   await phone.waitForText('A gift for you');
   await phone.capture('card-received');
   await phone.press(/^Add to my balance/);
   await phone.waitForText('Added to your balance');
   await phone.capture('card-credited');
+}
+
+export async function captureUnloadedList(stage: Stage) {
+  const phone = await stage.openPhone({ user: await createMember() });
+  await refuseFirestoreQueries(phone.page, 'giftCards');
+  await phone.press('Gift cards');
+  await phone.press(/^My gift cards/);
+  await phone.waitForText('Try again');
+  await phone.capture('list-error');
+
+  await holdFirestoreRequests(phone.page);
+  await phone.press('Try again');
+  await phone.capture('list-loading');
+  await phone.setConnected(false);
+  await phone.waitForText('Try again');
+  await phone.capture('list-offline');
 }
 
 export async function captureGuest(stage: Stage) {

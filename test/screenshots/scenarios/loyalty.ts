@@ -2,6 +2,8 @@ import { TEST_LOGINS } from '@/dev/seed/testLogins';
 import { addMilliseconds, DAY_MS } from '@/domain/common/time';
 import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createCartLine, createMember, createStore, createVoucher } from '@/test/support/backend';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 const addDaysToNow = (dayCount: number) => addMilliseconds(new Date(), dayCount * DAY_MS);
 
@@ -54,16 +56,41 @@ export async function captureNewMember(stage: Stage) {
 export async function captureLoadingAndOffline(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember({ points: 86 }) });
   await phone.waitForText('34 more for');
-  // Holds every new listener's request.
-  await phone.page.route(/Firestore\/Listen/, () => {});
+  await holdFirestoreRequests(phone.page);
   await phone.openTab('Rewards');
   await phone.capture('rewards-loading');
+  await phone.press(/^Refer a friend/);
+  await phone.capture('refer-loading');
+  await phone.press('Back');
   await phone.press('History');
   await phone.capture('history-loading');
   await phone.setConnected(false);
   await phone.capture('history-offline');
   await phone.press('Back');
+  await phone.page.getByText('Your points').scrollIntoViewIfNeeded();
   await phone.capture('rewards-offline-uncached');
+}
+
+export async function captureLoadErrors(stage: Stage) {
+  const phone = await stage.openPhone({ user: await createMember({ points: 12840 }) });
+  for (const collectionId of ['vouchers', 'ledgerEntries', 'referrals']) {
+    await refuseFirestoreQueries(phone.page, collectionId);
+  }
+  await phone.openTab('Rewards');
+  await phone.waitForText('Try again');
+  await phone.capture('rewards-error', ['small']);
+
+  for (const [link, name] of [
+    [/^Used/, 'used-vouchers-error'],
+    [/^History/, 'history-error'],
+    [/^Refer a friend/, 'refer-error'],
+  ] as const) {
+    await phone.press(link);
+    await phone.page.getByRole('button', { name: 'Back' }).waitFor();
+    await phone.page.getByRole('button', { name: 'Try again' }).waitFor();
+    await phone.capture(name);
+    await phone.press('Back');
+  }
 }
 
 export async function captureGuest(stage: Stage) {
@@ -84,7 +111,7 @@ export async function captureHistoryAndReferrals(stage: Stage) {
   await phone.capture('history-points', ORDERING_VARIANTS);
   await phone.press('Gift balance', 'tab');
   await phone.waitForText('Gift card added');
-  await phone.capture('history-gift-balance', ['small']);
+  await phone.capture('history-gift-balance', SCREEN_VARIANTS);
   await phone.press('Back');
   await phone.press(/^Refer a friend/);
   await phone.waitForText('Daniel');

@@ -4,9 +4,10 @@ import type { NotificationEvent } from '@/domain/notifications/types';
 import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createMember, readDocument } from '@/test/support/backend';
 import { createNotification } from '@/test/support/backend/messaging';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 import { waitUntil } from '@/test/support/waitUntil';
 
-const FIRESTORE_REQUESTS = '**/google.firestore.v1.Firestore/**';
 const EVENTS: NotificationEvent[] = [
   { kind: 'orderReady', orderId: 'order-1', pickupNumber: '042', storeName: 'Petik Bangsar' },
   { kind: 'giftReceived', giftCardId: 'card-1', amountSen: 5000 },
@@ -71,8 +72,13 @@ export async function captureEmptyNotifications(stage: Stage) {
 
 export async function captureUnloadedNotifications(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember() });
-  await phone.page.route(FIRESTORE_REQUESTS, () => {});
+  await refuseFirestoreQueries(phone.page, 'notifications');
   await phone.press('Notifications');
+  await phone.waitForText('Try again');
+  await phone.capture('error');
+
+  await holdFirestoreRequests(phone.page);
+  await phone.press('Try again');
   await phone.capture('loading');
 
   await phone.setConnected(false);

@@ -1,6 +1,6 @@
+import { ALWAYS_OPEN_STORE_ID } from '@/dev/seed/stores';
 import type { Member } from '@/domain/accounts/types';
 import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
-import { ALWAYS_OPEN_STORE_ID } from '@/dev/seed/stores';
 import {
   createMember,
   createOrder,
@@ -8,7 +8,9 @@ import {
   generatePhoneNumber,
   updateDocument,
 } from '@/test/support/backend';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
 import type { Phone } from '@/test/support/browser/phone';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 function createRegular(overrides?: Partial<Member>) {
   return createMember({
@@ -30,7 +32,10 @@ async function openProfile(stage: Stage, user?: Member) {
 
 function scrollToText({ page }: Phone, text: string) {
   const element = page.getByText(text, { exact: true }).filter({ visible: true }).first();
-  return element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  return element.evaluate((node) => {
+    node.style.scrollMarginTop = '16px';
+    node.scrollIntoView({ block: 'start' });
+  });
 }
 
 export async function captureGuestProfile(stage: Stage) {
@@ -115,7 +120,30 @@ export async function captureDeletion(stage: Stage) {
   await phone.press('Delete my account');
   await phone.capture('deletion-confirmation');
 
+  await phone.page.route('**/requestDeletion', (route) => route.abort(), { times: 1 });
+  await phone.press('Yes, delete it');
+  await phone.waitForText(/reach Petik/);
+  await phone.capture('deletion-failed', ['small']);
+
   await phone.press('Yes, delete it');
   await phone.waitForText(/Your account is closed/);
   await phone.capture('deletion-requested');
+}
+
+export async function captureUnloadedDeletion(stage: Stage) {
+  const phone = await stage.openPhone({
+    user: await createRegular(),
+    beforeLoad: (page) => refuseFirestoreQueries(page, 'orders'),
+  });
+  await phone.openTab('Profile');
+  await phone.press('Delete account');
+  await phone.waitForText('Try again');
+  await phone.capture('deletion-error');
+
+  await holdFirestoreRequests(phone.page);
+  await phone.press('Try again');
+  await phone.capture('deletion-loading');
+  await phone.setConnected(false);
+  await phone.waitForText('Try again');
+  await phone.capture('deletion-offline');
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '@/domain/common/time';
 import { createWrongCode } from '@/test/functions/accounts/signInCodes';
-import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
+import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createCartLine, generatePhoneNumber, readSignInCode } from '@/test/support/backend';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
 import type { Phone, PhoneOptions } from '@/test/support/browser/phone';
 
 async function openSignIn(stage: Stage, options?: PhoneOptions) {
@@ -40,6 +41,15 @@ export async function capturePhoneStep(stage: Stage) {
   await phone.setConnected(false);
   await phone.waitForText("You're offline");
   await phone.capture('phone-offline');
+
+  // The session starts, but its profile never arrives.
+  stage.expectConsoleError(/Could not reach Cloud Firestore backend/);
+  await phone.setConnected(true);
+  await holdFirestoreRequests(phone.page);
+  await phone.page.evaluate(() => void (petik.socialSignIn.outcome = 'approved'));
+  await phone.press('Continue with Google');
+  await phone.waitForText('Signing you in');
+  await phone.capture('signing-in');
 }
 
 export async function captureCodeStep(stage: Stage) {
@@ -109,8 +119,8 @@ export async function capturePrivacyNotice(stage: Stage) {
   const phone = await openSignIn(stage);
   await phone.press('Privacy notice');
   await phone.waitForText('What we store');
-  await phone.capture('privacy-notice', ['dark', 'small']);
+  await phone.capture('privacy-notice', SCREEN_VARIANTS);
 
   await phone.press('Bahasa Melayu', 'tab');
-  await phone.capture('privacy-notice-switched', ['malay']);
+  await phone.capture('privacy-notice-switched');
 }

@@ -78,17 +78,12 @@ export async function captureQueue(stage: Stage) {
   await phone.capture('queue', [...SCREEN_VARIANTS, 'tablet', 'largeText']);
 
   await phone.press(/^Cancel order/);
-  await phone.capture('cancel', ['small']);
+  await phone.capture('cancel', SCREEN_VARIANTS);
   await phone.press('Another reason', 'radio');
   await phone.press('Cancel and refund');
   await phone.waitForText('Write a reason for the customer.');
   await phone.capture('cancel-other-reason');
   await phone.press('Close');
-
-  await phone.page.route('**/advanceOrder', (route) => route.abort());
-  await phone.press(/^Start preparing/);
-  await phone.waitForText(/wasn’t updated/);
-  await phone.capture('queue-tap-refused');
 
   await phone.press(/^Preparing/, 'tab');
   await phone.capture('queue-preparing');
@@ -96,16 +91,11 @@ export async function captureQueue(stage: Stage) {
   await phone.capture('queue-ready');
 
   await phone.press('Pause new orders');
-  await phone.capture('pause');
+  await phone.capture('pause', ['malay']);
   await phone.press('Pause for 20 min');
   await phone.waitForText(/^Paused until/);
   await phone.press(/^Paid/, 'tab');
-  await phone.capture('queue-paused', ['dark', 'small']);
-
-  await phone.setConnected(false);
-  await phone.waitForText('Connection lost');
-  await phone.capture('queue-offline', ['small', 'tablet']);
-  await phone.setConnected(true);
+  await phone.capture('queue-paused', SCREEN_VARIANTS);
 
   await phone.press('Hand over by number');
   await phone.capture('handover', SCREEN_VARIANTS);
@@ -115,7 +105,19 @@ export async function captureQueue(stage: Stage) {
   await phone.capture('handover-no-match');
   await phone.enterText('Pickup number or name', 'Daniel');
   await phone.press(/^Hand over, order/);
-  await phone.capture('handover-confirm', ['dark', 'small']);
+  await phone.capture('handover-confirm', SCREEN_VARIANTS);
+  await phone.press('Cancel');
+  await phone.press('Back');
+
+  await phone.setConnected(false);
+  await phone.waitForText('Connection lost');
+  await phone.capture('queue-offline', ['small', 'tablet']);
+  await phone.setConnected(true);
+
+  await phone.page.route('**/advanceOrder', (route) => route.abort());
+  await phone.press(/^Start preparing/);
+  await phone.waitForText(/wasn’t updated/);
+  await phone.capture('queue-tap-refused');
 }
 
 export async function captureEmptyQueue(stage: Stage) {
@@ -183,7 +185,7 @@ export async function captureScanResults(stage: Stage) {
 
   await openScanner(phone);
   await phone.waitForText(/^Point the camera/);
-  await phone.capture('scanner', SCREEN_VARIANTS);
+  await phone.capture('scanner', [...SCREEN_VARIANTS, 'tablet']);
   await scanCode(createQrPayload(readyOrder), 'Scan next');
   await phone.capture('scan-collected', SCREEN_VARIANTS);
   await scanCode(createQrPayload(preparingOrder), 'Not ready');

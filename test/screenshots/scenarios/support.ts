@@ -2,9 +2,9 @@ import { ALWAYS_OPEN_STORE_ID } from '@/dev/seed/stores';
 import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createCartLine, createMember, createOrder, updateDocument } from '@/test/support/backend';
 import { createTicket, replyToTicket } from '@/test/support/backend/messaging';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
 import type { Phone } from '@/test/support/browser/phone';
-
-const FIRESTORE_REQUESTS = '**/google.firestore.v1.Firestore/**';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 async function openSupport(phone: Phone) {
   await phone.openTab('Profile');
@@ -88,8 +88,13 @@ export async function captureNewTicket(stage: Stage) {
 
 export async function captureUnloadedSupport(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember() });
-  await phone.page.route(FIRESTORE_REQUESTS, () => {});
+  await refuseFirestoreQueries(phone.page, 'supportTickets');
   await openSupport(phone);
+  await phone.waitForText('Try again');
+  await phone.capture('error');
+
+  await holdFirestoreRequests(phone.page);
+  await phone.press('Try again');
   await phone.capture('loading');
 
   await phone.setConnected(false);
