@@ -11,6 +11,7 @@ import { listPickupSlots } from '@/domain/orders/pickupTime';
 import type { Store } from '@/domain/stores/types';
 import { useDateFormatter } from '@/hooks/common/useLanguage';
 import { useNow } from '@/hooks/common/useNow';
+import { useIsLargeText } from '@/hooks/theme/useIsLargeText';
 
 export interface PickupTimeProps {
   /** Undefined means "now". */
@@ -58,6 +59,7 @@ function SlotGroup({
   onPickupAtChange,
 }: PickupTimeProps & { title: string; slots: Date[] }) {
   const formatDate = useDateFormatter();
+  const cellWidth = useIsLargeText() ? '50%' : '33.33%';
   if (slots.length === 0) return null;
 
   return (
@@ -65,7 +67,7 @@ function SlotGroup({
       <SectionHeader size="small" title={title} />
       <View role="radiogroup" aria-label={title} style={styles.grid}>
         {slots.map((slot) => (
-          <View key={slot.getTime()} style={styles.cell}>
+          <View key={slot.getTime()} style={[styles.cell, { width: cellWidth }]}>
             <OptionTile
               label={formatDate(slot, 'time')}
               isSelected={slot.getTime() === pickupAt?.getTime()}
@@ -80,5 +82,5 @@ function SlotGroup({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '33.33%', flexDirection: 'row', padding: spacing.xs },
+  cell: { flexDirection: 'row', padding: spacing.xs },
 });

@@ -3,8 +3,8 @@ import type { OrderLine } from '@/domain/orders/types';
 
 /** "M · 16 oz · Less ice · Chia seeds × 2". */
 export function describeLine(line: OrderLine): string {
-  // No-break spaces keep a quantity on the same line as its add-on.
+  // No-break spaces make the text wrap between customizations, not inside one.
   return [line.sizeLabel, ...listCustomizations(line)]
-    .join(' · ')
-    .replaceAll(' × ', '\u00A0×\u00A0');
+    .map((label) => label.replaceAll(' ', '\u00A0'))
+    .join('\u00A0· ');
 }

@@ -24,6 +24,9 @@ const VARIANT_COLORS = {
   text: { content: 'link' },
 } satisfies Record<string, ButtonColors>;
 
+/** Keeps a label and its amount on one line. */
+const AMOUNT_MAX_FONT_SCALE = 1.5;
+
 type ButtonVariant = keyof typeof VARIANT_COLORS;
 
 interface ButtonProps {
@@ -82,6 +85,7 @@ export function Button(props: ButtonProps) {
             weight="bold"
             tone={content}
             align={amount ? 'left' : 'center'}
+            maxFontSizeMultiplier={amount ? AMOUNT_MAX_FONT_SCALE : 2}
             style={styles.label}
           >
             {label}
@@ -89,7 +93,7 @@ export function Button(props: ButtonProps) {
         </View>
         {amount ? (
           <View style={[styles.amount, !isDisabled && styles.enabledAmount]}>
-            <Text variant="cardTitle" tone={content}>
+            <Text variant="cardTitle" tone={content} maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}>
               {amount}
             </Text>
           </View>

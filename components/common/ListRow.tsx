@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { DISABLED_OPACITY, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/theme/useIsLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -26,7 +27,22 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, value, actionLabel, trailing, onPress, isDestructive } = props;
+  const isLargeText = useIsLargeText();
 
+  const details = (
+    <>
+      {value ? (
+        <Text tone="secondaryText" style={!isLargeText && styles.trailingValue}>
+          {value}
+        </Text>
+      ) : null}
+      {actionLabel ? (
+        <Text variant="label" weight="bold" tone="link">
+          {actionLabel}
+        </Text>
+      ) : null}
+    </>
+  );
   const content = (
     <>
       {props.leading}
@@ -36,17 +52,9 @@ export function ListRow(props: ListRowProps) {
           {title}
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {isLargeText && details}
       </View>
-      {value ? (
-        <Text tone="secondaryText" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {actionLabel ? (
-        <Text variant="label" weight="bold" tone="link">
-          {actionLabel}
-        </Text>
-      ) : null}
+      {!isLargeText && details}
       {trailing}
       {onPress && !actionLabel && !trailing && (
         <Icon name="chevron-forward" size={18} tone="secondaryText" />
@@ -80,5 +88,5 @@ const styles = StyleSheet.create({
   dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
   title: { fontSize: 15 },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });

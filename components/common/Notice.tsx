@@ -36,6 +36,8 @@ interface NoticeProps {
 export function Notice({ tone = 'info', title, message, ...props }: NoticeProps) {
   const { colors } = useAppTheme();
   const { fill, content, icon, isAlert } = NOTICE_TONES[tone];
+  // Orange sentences read as an error.
+  const textTone = tone === 'info' ? 'text' : content;
   const errorText = tone === 'error' ? (message ?? title) : undefined;
 
   // iOS has no live regions, so VoiceOver would not report why an action failed.
@@ -49,12 +51,12 @@ export function Notice({ tone = 'info', title, message, ...props }: NoticeProps)
       <View style={styles.body}>
         <View accessible role={isAlert ? 'alert' : undefined} aria-live="polite">
           {title ? (
-            <Text variant="label" weight="bold" tone={content}>
+            <Text variant="label" weight="bold" tone={textTone}>
               {title}
             </Text>
           ) : null}
           {message ? (
-            <Text variant="secondary" tone={content}>
+            <Text variant="secondary" tone={textTone}>
               {message}
             </Text>
           ) : null}

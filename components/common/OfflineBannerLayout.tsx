@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { useStaffStoreId } from '@/hooks/common/useSession';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
@@ -35,7 +35,9 @@ export function OfflineBannerLayout({ children }: PropsWithChildren) {
           style={[styles.banner, { marginTop: insets.top + spacing.sm }]}
         />
       )}
-      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      <View style={[styles.content, isOffline && styles.contentBelowBanner]}>
+        <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+      </View>
     </View>
   );
 }
@@ -43,4 +45,11 @@ export function OfflineBannerLayout({ children }: PropsWithChildren) {
 const useStyles = createThemedStyles(({ colors }) => ({
   layout: { flex: 1, backgroundColor: colors.background },
   banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  content: { flex: 1 },
+  // A coloured header would otherwise meet the banner with a square edge.
+  contentBelowBanner: {
+    borderTopLeftRadius: radius.banner,
+    borderTopRightRadius: radius.banner,
+    overflow: 'hidden',
+  },
 }));

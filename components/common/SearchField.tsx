@@ -33,7 +33,7 @@ export function SearchField({ hasBorder, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.5}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
         style={styles.input}

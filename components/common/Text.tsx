@@ -17,7 +17,14 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption'];
-const LARGE_VARIANTS: TextVariant[] = ['display', 'pageTitle', 'title'];
+/** Titles scale less than body text, as the system's own text styles do. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  pageTitle: 1.4,
+  title: 1.4,
+  section: 1.6,
+  heading: 1.75,
+};
 
 export function Text({ variant = 'body', tone, weight, align, style, ...textProps }: TextProps) {
   const { colors } = useAppTheme();
@@ -25,8 +32,7 @@ export function Text({ variant = 'body', tone, weight, align, style, ...textProp
 
   return (
     <NativeText
-      // Titles scale less than body text, as the system's own text styles do.
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
       style={[
         typography[variant],

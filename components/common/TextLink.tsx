@@ -11,7 +11,7 @@ interface TextLinkProps {
   tone?: ColorName;
 }
 
-/** An inline text action. Its touch target overflows the line without adding to its height. */
+/** An inline text action. Its touch target overflows the line without adding to its size. */
 export function TextLink({ label, onPress, tone = 'link' }: TextLinkProps) {
   return (
     <ScalePressable aria-label={label} onPress={() => onPress()} style={styles.link}>
@@ -23,5 +23,5 @@ export function TextLink({ label, onPress, tone = 'link' }: TextLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { minWidth: MIN_TOUCH_SIZE, paddingVertical: spacing.md, marginVertical: -spacing.md },
+  link: { minWidth: MIN_TOUCH_SIZE, padding: spacing.md, margin: -spacing.md },
 });

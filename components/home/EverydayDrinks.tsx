@@ -4,9 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { Skeleton } from '@/components/common/Skeleton';
+import { SkeletonGroup } from '@/components/common/SkeletonGroup';
 import { Text } from '@/components/common/Text';
 import { DrinkImage } from '@/components/menu/DrinkImage';
-import { spacing } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import { isSeasonal, isSoldOut } from '@/domain/menu/availability';
 import { getCheapestSize } from '@/domain/menu/browsing';
 import { usePreferencesStore } from '@/hooks/common/useAppStores';
@@ -19,9 +21,22 @@ const CARD_GAP = 10;
 export function EverydayDrinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { items = [] } = useOfferedItems();
+  const { items, hasFailed } = useOfferedItems();
   const storeId = usePreferencesStore((preferences) => preferences.selectedStoreId);
   const cardWidth = Math.floor((useWindowDimensions().width - 2 * spacing.lg - CARD_GAP) / 2);
+
+  if (hasFailed) return null;
+  if (!items) {
+    return (
+      <SkeletonGroup style={styles.skeleton}>
+        <Skeleton width={150} height={22} />
+        <View style={styles.grid}>
+          <Skeleton width={cardWidth} height={cardWidth} borderRadius={radius.card} />
+          <Skeleton width={cardWidth} height={cardWidth} borderRadius={radius.card} />
+        </View>
+      </SkeletonGroup>
+    );
+  }
   const everydayItems = items.filter((item) => !isSeasonal(item) && !isSoldOut(item, storeId));
   if (everydayItems.length === 0) return null;
 
@@ -57,6 +72,7 @@ export function EverydayDrinks() {
 }
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingTop: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   text: { padding: spacing.xs, paddingTop: spacing.sm },
 });

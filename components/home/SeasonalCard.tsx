@@ -44,7 +44,7 @@ export function SeasonalCard({ item, isSoldOut, width }: SeasonalCardProps) {
         </Text>
         {item.farmOrigin ? (
           <Text variant="caption" tone="text" numberOfLines={2}>
-            {t('home.origin', { origin: item.farmOrigin })}
+            {t('menu.item.grownIn', { origin: item.farmOrigin })}
           </Text>
         ) : null}
         <Text variant="label" weight="bold">

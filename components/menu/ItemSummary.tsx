@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   title: { flexShrink: 1 },
-  fact: { flexDirection: 'row', gap: spacing.sm },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   factText: { flex: 1 },
 });

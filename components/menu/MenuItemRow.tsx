@@ -63,7 +63,7 @@ export const MenuItemRow = memo(function MenuItemRow({ item, isSoldOut }: MenuIt
           <Text variant="cardTitle" tone={tone} numberOfLines={2}>
             {item.name}
           </Text>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {item.ingredients.join(', ') || item.description}
           </Text>
           <DietaryBadges tags={listRowTags(item)} isMuted={isSoldOut} />

@@ -12,6 +12,9 @@ import { useSelectedStore, useWaitMinutes } from '@/hooks/common/useCatalog';
 import { useNow } from '@/hooks/common/useNow';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 
+/** The selector shares a fixed header with other controls. */
+const MAX_FONT_SCALE = 1.5;
+
 function useStoreCaption(store: Store | undefined): string {
   const { t } = useTranslation();
   const now = useNow();
@@ -41,11 +44,22 @@ export function StoreSelector() {
         <Icon name="location" tone="onPrimary" />
       </View>
       <View style={styles.shrink}>
-        <Text variant="caption" tone="onPrimary" numberOfLines={2}>
+        <Text
+          variant="caption"
+          tone="onPrimary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {caption}
         </Text>
         <View style={styles.nameRow}>
-          <Text variant="cardTitle" tone="onPrimary" numberOfLines={1} style={styles.shrink}>
+          <Text
+            variant="cardTitle"
+            tone="onPrimary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.shrink}
+          >
             {name}
           </Text>
           <Icon name="chevron-down" size={15} tone="onPrimary" />

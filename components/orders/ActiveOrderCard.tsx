@@ -48,7 +48,12 @@ export const ActiveOrderCard = memo(function ActiveOrderCard({ order }: { order:
       style={[styles.card, isReady && styles.readyCard]}
     >
       <View style={[styles.numberTile, isReady && styles.readyTile]}>
-        <Text variant="cardTitle" weight="extraBold" tone={isReady ? 'ready' : 'onAccent'}>
+        <Text
+          variant="cardTitle"
+          weight="extraBold"
+          maxFontSizeMultiplier={1.4}
+          tone={isReady ? 'ready' : 'onAccent'}
+        >
           {order.pickupNumber}
         </Text>
       </View>

@@ -45,9 +45,14 @@ export const PastOrderCard = memo(function PastOrderCard({ order }: { order: Ord
         </Text>
         <Text variant="secondary">{subtitle}</Text>
         <View style={styles.footer}>
-          <Badge label={statusText} {...STATUS_APPEARANCE[status]} />
-          {refundText && (
-            <Badge label={refundText} tone={refund.status === 'pending' ? 'warning' : 'neutral'} />
+          {refundText ? (
+            <Badge
+              label={refundText}
+              icon="arrow-undo"
+              tone={refund.status === 'pending' ? 'warning' : 'neutral'}
+            />
+          ) : (
+            <Badge label={statusText} {...STATUS_APPEARANCE[status]} />
           )}
           <Text variant="label" weight="bold" style={styles.total}>
             {totalText}

@@ -54,7 +54,7 @@ export function PickupPass({ order }: { order: Order }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingHorizontal: spacing.sm },
-  number: { alignItems: 'center' },
+  number: { alignItems: 'center', marginBottom: spacing.xs },
   quietZone: {
     alignSelf: 'center',
     padding: spacing.lg,

@@ -44,7 +44,7 @@ export function ReceiptSummary({ order }: { order: Order }) {
           {t(`orders.statuses.${status}`)}
         </Text>
         <Text variant="secondary" align="center">
-          {detail}
+          {status === 'collected' ? order.storeName : detail}
         </Text>
       </View>
       <Divider isDashed style={styles.divider} />

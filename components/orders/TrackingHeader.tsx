@@ -24,7 +24,7 @@ export const PHASE_APPEARANCE: Record<
   { gradient: GradientName; illustration?: IllustrationName }
 > = {
   pendingPayment: { gradient: 'staff' },
-  scheduled: { gradient: 'staff' },
+  scheduled: { gradient: 'brand' },
   paid: { gradient: 'brand', illustration: 'fruitGroup' },
   preparing: { gradient: 'brand' },
   ready: { gradient: 'ready' },

@@ -5,7 +5,6 @@ export const home = {
   everyday: 'Fresh every day',
   seeMenu: 'See menu',
   until: 'Until {{date, dayMonth}}',
-  origin: 'From {{origin}}',
   priceFrom: 'from {{priceSen, money}}',
   shortcuts: { stores: 'Stores', rewards: 'Rewards', giftCards: 'Gift cards', refer: 'Refer' },
 };

@@ -5,7 +5,6 @@ export const home = {
   everyday: 'Segar setiap hari',
   seeMenu: 'Lihat menu',
   until: 'Hingga {{date, dayMonth}}',
-  origin: 'Dari {{origin}}',
   priceFrom: 'dari {{priceSen, money}}',
   shortcuts: { stores: 'Kedai', rewards: 'Ganjaran', giftCards: 'Kad hadiah', refer: 'Ajak rakan' },
 };

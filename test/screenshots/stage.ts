@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 
 import { openPhone, type PhoneOptions } from '@/test/support/browser/phone';
 import type { Preview } from '@/test/support/browser/preview';
@@ -49,10 +49,11 @@ export function createStage(preview: Preview, outputDirectory: string) {
     const applyVariant = await createVariantSwitch(phone.page);
     await applyVariant('light');
 
-    /** Saves the screen as it is, and again in each of `variantNames`. */
-    async function capture(name: string, variantNames: VariantName[] = []) {
+    /** Saves the screen as it is, and again in each of `variantNames`, scrolled to `subject`. */
+    async function capture(name: string, variantNames: VariantName[] = [], subject?: Locator) {
       for (const variantName of ['light' as const, ...variantNames]) {
         await applyVariant(variantName);
+        await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
         await waitUntilSettled(phone.page);
         const fileName = `${name}.${variantName}.png`;
         await phone.page.screenshot({ path: path.join(outputDirectory, fileName), caret: 'hide' });

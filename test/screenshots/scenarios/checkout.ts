@@ -34,11 +34,10 @@ export async function captureMemberCheckout(stage: Stage) {
   await phone.press(/RM5/, 'radio');
   await phone.waitForText('−RM5.00');
   await phone.capture('checkout', ORDERING_VARIANTS);
-  await phone.page.getByText('To pay').scrollIntoViewIfNeeded();
-  await phone.capture('checkout-totals');
+  await phone.capture('checkout-totals', ORDERING_VARIANTS, phone.page.getByText('Subtotal'));
 
   await phone.press(/^Pick up now/);
-  await phone.capture('pickup-times', ['small']);
+  await phone.capture('pickup-times', ORDERING_VARIANTS);
   await phone.page
     .getByRole('radio', { name: /^\d+:\d+ [ap]m$/ })
     .nth(4)
@@ -50,7 +49,7 @@ export async function captureMemberCheckout(stage: Stage) {
 export async function captureGuestCart(stage: Stage) {
   const phone = await stage.openPhone({ cart: await createCart() });
   await phone.press(/^View cart/);
-  await phone.capture('cart-guest');
+  await phone.capture('cart-guest', SCREEN_VARIANTS);
   await phone.press('Remove Cameron Greens');
   await phone.press('Remove Watermelon Cooler');
   await phone.capture('cart-empty');
@@ -82,15 +81,19 @@ export async function captureDifficultCart(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember(), storeId: store.id, cart });
   await phone.press(/^View cart/);
   await phone.capture('checkout-20-lines', ['small']);
+  await phone.capture('checkout-20-lines-end', [], phone.page.getByText('Subtotal'));
 
   await updateDocument('menuItems', item.id, { unavailableStoreIds: [store.id] });
   await phone.waitForText('Sold out here');
-  await phone.capture('checkout-unavailable-line');
+  await phone.capture('checkout-unavailable-line', [], phone.page.getByText('Sold out here'));
   await updateDocument('stores', store.id, {
     pausedUntil: addMilliseconds(new Date(), 20 * MINUTE_MS),
   });
   await phone.waitForText(/Orders resume at/);
   await phone.capture('checkout-store-paused');
+  await updateDocument('stores', store.id, { closedToday: true });
+  await phone.waitForText(/is closed\./);
+  await phone.capture('checkout-store-closed');
 }
 
 export async function captureReorder(stage: Stage) {
@@ -159,5 +162,5 @@ export async function capturePayment(stage: Stage) {
   await phone.press('Try again');
   await declineButton.click();
   await phone.waitForText(/Your payment was declined/);
-  await phone.capture('checkout-declined');
+  await phone.capture('checkout-declined', ['small']);
 }

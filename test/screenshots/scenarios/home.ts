@@ -10,6 +10,7 @@ import {
 } from '@/test/support/backend';
 import { createFavourite } from '@/test/support/backend/favourites';
 import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 export async function captureGuest(stage: Stage) {
   const phone = await stage.openPhone();
@@ -28,7 +29,18 @@ export async function captureMember(stage: Stage) {
 
   await phone.press('Add favourite Watermelon Cooler to cart');
   await phone.page.mouse.wheel(0, 200);
-  await phone.capture('home-scrolled', ['small']);
+  await phone.capture('home-scrolled', ['small', 'largeText']);
+
+  await updateDocument('users', member.id, {
+    name: 'Nurfarahanisyazwani binti Abdul Rahman',
+    points: 12_480,
+    giftBalanceSen: 125_000,
+  });
+  await phone.page.getByRole('heading', { name: /Nurfarahanisyazwani/ }).scrollIntoViewIfNeeded();
+  await phone.page.mouse.wheel(0, -2000);
+  await phone.capture('home-long-name', ['small']);
+  await phone.setConnected(false);
+  await phone.capture('home-offline', ['dark']);
 }
 
 export async function captureBlockedStore(stage: Stage) {
@@ -48,8 +60,18 @@ export async function captureBlockedStore(stage: Stage) {
 
 export async function captureHomeWithoutData(stage: Stage) {
   const phone = await stage.openPhone({ beforeLoad: holdFirestoreRequests });
-  await phone.capture('home-loading');
+  await phone.capture('home-loading', ['dark']);
 
   await phone.setConnected(false);
   await phone.capture('home-offline-first-launch');
+}
+
+export async function captureRefusedMenu(stage: Stage) {
+  const phone = await stage.openPhone({
+    beforeLoad: (page) => refuseFirestoreQueries(page, 'menuItems'),
+  });
+  await phone.waitForText('The menu didn’t load');
+  await phone.capture('home-error');
+  await phone.openTab('Menu');
+  await phone.capture('menu-error');
 }

@@ -1,7 +1,8 @@
 import { ALWAYS_OPEN_STORE_ID as storeId } from '@/dev/seed/stores';
-import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
+import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createCartLine, createMember, createMenuItem, firestore } from '@/test/support/backend';
 import { createFavourite } from '@/test/support/backend/favourites';
+import { emptyFirestoreQueries } from '@/test/support/browser/emptyFirestoreQueries';
 import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
 
 const SEARCH_LABEL = 'Search drinks or ingredients';
@@ -21,6 +22,12 @@ export async function captureBrowsing(stage: Stage) {
 
   await phone.enterText(SEARCH_LABEL, 'durian');
   await phone.capture('menu-no-match');
+
+  await phone.press('Show all drinks');
+  await phone.setConnected(false);
+  await phone.capture('menu-offline');
+  await phone.press(/^Mango Swirl,/);
+  await phone.capture('item-offline');
 }
 
 export async function captureMenuWithoutData(stage: Stage) {
@@ -42,8 +49,11 @@ export async function captureItemDetail(stage: Stage) {
 
   await phone.press('Increase Chia seeds');
   await phone.press('Increase Chia seeds');
-  await phone.page.mouse.wheel(0, 600);
-  await phone.capture('item-add-ons', ['small', 'largeText']);
+  await phone.capture(
+    'item-add-ons',
+    ['small', 'largeText'],
+    phone.page.getByText('Chia seeds', { exact: true }),
+  );
 
   await phone.press('Back');
   await phone.enterText(SEARCH_LABEL, 'pontian');
@@ -71,7 +81,7 @@ export async function captureLongNameWithoutImage(stage: Stage) {
 
   await phone.press(/^Kampung Orchard/);
   await phone.press('Ciku', 'checkbox');
-  await phone.capture('item-choice-required');
+  await phone.capture('item-choice-required', ['small']);
 
   await firestore.collection('menuItems').doc(item.id).delete();
   await phone.waitForText('No longer on the menu');
@@ -94,7 +104,7 @@ export async function captureFavourites(stage: Stage) {
   ];
   const phone = await stage.openPhone({ user, storeId });
   await phone.press('See all');
-  await phone.capture('favourites', SCREEN_VARIANTS);
+  await phone.capture('favourites', ORDERING_VARIANTS);
 
   await phone.press('Remove Mango Swirl from favourites');
   await phone.capture('favourites-remove', ['dark']);
@@ -104,4 +114,13 @@ export async function captureFavourites(stage: Stage) {
   await Promise.all(favouritePaths.map((path) => firestore.doc(path).delete()));
   await phone.waitForText('No favourites yet');
   await phone.capture('favourites-empty');
+}
+
+export async function captureEmptyMenu(stage: Stage) {
+  const phone = await stage.openPhone({
+    beforeLoad: (page) => emptyFirestoreQueries(page, 'menuItems'),
+  });
+  await phone.openTab('Menu');
+  await phone.waitForText('Nothing on the menu right now');
+  await phone.capture('menu-empty');
 }

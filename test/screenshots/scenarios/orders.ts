@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@/domain/common/time';
-import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
+import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import {
   createCartLine,
   createMember,
@@ -9,6 +9,8 @@ import {
   submitPayment,
 } from '@/test/support/backend';
 import { copyOrderToEarlierDays } from '@/test/support/backend/orderHistory';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 /** A store of its own, whose queue no other scenario changes. */
 async function createStoreId() {
@@ -34,7 +36,7 @@ export async function captureTracking(stage: Stage) {
   });
   const phone = await stage.openPhone({ user: member, storeId });
   await phone.press(/^Order received/);
-  await phone.capture('tracking-paid', ['small']);
+  await phone.capture('tracking-paid', ['malay', 'small']);
 
   await moveOrderTo(order.id, 'preparing');
   await phone.waitForText('Blending your order');
@@ -63,7 +65,7 @@ export async function captureUnfinishedOrders(stage: Stage) {
   await phone.capture('home-active-orders', ['small']);
 
   await phone.press(/^Waiting for payment/);
-  await phone.capture('tracking-pending');
+  await phone.capture('tracking-pending', ['dark']);
   await submitPayment(pendingOrder.id, 'declined');
   await phone.waitForText('You weren’t charged');
   await phone.capture('tracking-failed');
@@ -76,7 +78,7 @@ export async function captureUnfinishedOrders(stage: Stage) {
   await phone.press('Keep my order');
   await moveOrderTo(scheduledOrder.id, 'cancelled');
   await phone.waitForText('Order cancelled');
-  await phone.capture('tracking-cancelled');
+  await phone.capture('tracking-cancelled', ['dark', 'malay']);
   await phone.press('View receipt');
   await phone.waitForText('RM6.00 refunded');
   await phone.capture('receipt-refunded');
@@ -102,7 +104,9 @@ export async function captureHistory(stage: Stage) {
   await phone.waitForText('Yesterday');
   await phone.capture('orders', ORDERING_VARIANTS);
   await phone.press(/Collected/);
-  await phone.capture('receipt', SCREEN_VARIANTS);
+  await phone.capture('receipt', ORDERING_VARIANTS);
+  await phone.setConnected(false);
+  await phone.capture('receipt-offline', [], phone.page.getByText('Get help with this order'));
 }
 
 export async function captureEmptyHistory(stage: Stage) {
@@ -120,4 +124,31 @@ export async function captureEmptyHistory(stage: Stage) {
   await phone.setConnected(true);
   await phone.waitForText('No orders yet');
   await phone.capture('orders-empty');
+}
+
+export async function captureRefusedHistory(stage: Stage) {
+  const phone = await stage.openPhone({
+    user: await createMember(),
+    beforeLoad: (page) => refuseFirestoreQueries(page, 'orders'),
+  });
+  await phone.openTab('Orders');
+  await phone.waitForText('Try again');
+  await phone.capture('orders-error');
+}
+
+export async function captureUnreadableOrder(stage: Stage) {
+  const phone = await stage.openPhone({ user: await createMember() });
+  const openOrder = (orderId: string) =>
+    phone.page.evaluate((data) => petik.push.tap({ title: '', body: '', data }), {
+      target: 'order',
+      orderId,
+    });
+  await openOrder('deleted');
+  await phone.waitForText('Try again');
+  await phone.capture('tracking-error');
+
+  await phone.press('Back');
+  await holdFirestoreRequests(phone.page);
+  await openOrder('unanswered');
+  await phone.capture('tracking-loading');
 }

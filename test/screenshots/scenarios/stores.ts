@@ -1,5 +1,8 @@
-import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
+import { ORDERING_VARIANTS, SCREEN_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createCartLine, createMember } from '@/test/support/backend';
+import { emptyFirestoreQueries } from '@/test/support/browser/emptyFirestoreQueries';
+import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 export async function captureNearestStores(stage: Stage) {
   const phone = await stage.openPhone({
@@ -21,7 +24,7 @@ export async function captureNearestStores(stage: Stage) {
   });
   await phone.capture('closing-time', ['malay']);
   await phone.setConnected(false);
-  await phone.capture('offline');
+  await phone.capture('offline', [], phone.page.getByText(/hours may be outdated/));
 }
 
 export async function captureLocationDenied(stage: Stage) {
@@ -29,7 +32,7 @@ export async function captureLocationDenied(stage: Stage) {
   await phone.page.evaluate(() => (petik.location.permission.answer = 'denied'));
   await phone.press('Stores');
   await phone.waitForText('Open Settings');
-  await phone.capture('location-denied', ['small']);
+  await phone.capture('location-denied', SCREEN_VARIANTS);
   await phone.enterText('Search by state', 'Penang');
   await phone.capture('state-search');
   await phone.enterText('Search by state', 'Perlis');
@@ -40,4 +43,30 @@ export async function captureLocationSwitchedOff(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember({ locationEnabled: false }) });
   await phone.press('Stores');
   await phone.capture('location-switched-off');
+}
+
+export async function captureStoresWithoutData(stage: Stage) {
+  const phone = await stage.openPhone({ beforeLoad: holdFirestoreRequests });
+  await phone.press('Stores');
+  await phone.capture('loading');
+  await phone.setConnected(false);
+  await phone.capture('offline-first-launch', ['small']);
+}
+
+export async function captureNoStores(stage: Stage) {
+  const phone = await stage.openPhone({
+    beforeLoad: (page) => emptyFirestoreQueries(page, 'stores'),
+  });
+  await phone.press('Stores');
+  await phone.waitForText('No stores to show');
+  await phone.capture('empty');
+}
+
+export async function captureRefusedStores(stage: Stage) {
+  const phone = await stage.openPhone({
+    beforeLoad: (page) => refuseFirestoreQueries(page, 'stores'),
+  });
+  await phone.press('Stores');
+  await phone.waitForText('Try again');
+  await phone.capture('error');
 }

@@ -54,7 +54,8 @@ export async function startPreview(): Promise<Preview> {
   const browser = await chromium.launch({
     executablePath:
       process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    args: ['--disable-gpu', '--disable-quic'],
+    // Hinting spaces letters unevenly, which phones do not.
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
   });
   const metro = process.env.PREVIEW_URL ? undefined : await startMetro();
   return {
