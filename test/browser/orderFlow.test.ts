@@ -14,6 +14,9 @@ import { addCleanup, runCleanups } from '@/test/support/cleanups';
 /** Covers Metro's first bundle. */
 const TIMEOUT_MS = 600_000;
 
+// As in the acceptance tests, the Firestore emulator can break a listener's stream under load.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 let preview: Preview;
 
 beforeAll(async () => {

@@ -49,10 +49,19 @@ it('changes nothing for a repeated success', async () => {
 });
 
 it('asks for redelivery when the intent cannot be retrieved', async () => {
+  const orderId = await server.placeOrder();
+  server.airwallex.faults.inject('serverError');
+
+  const response = await server.postWebhook('payment_intent.succeeded', server.getIntent(orderId));
+
+  expect(response.status).toBe(500);
+});
+
+it('acknowledges the creation of an intent without retrieving it', async () => {
   await server.placeOrder();
   server.airwallex.faults.inject('serverError');
 
-  expect(await server.deliverWebhooks()).toMatchObject([{ status: 500 }]);
+  expect(await server.deliverWebhooks()).toMatchObject([{ status: 200 }]);
 });
 
 it('acknowledges an event about an unknown intent', async () => {
