@@ -13,6 +13,7 @@ import { createRuntime, restoreRuntime } from '@/state/runtime';
 
 import { AppContent } from './AppContent';
 import { CrashBoundary } from './CrashBoundary';
+import { LanguageSync } from './LanguageSync';
 
 /** Waits only for local storage and fonts, never for the network. */
 export function App({ services }: { services: AppServices }) {
@@ -41,6 +42,7 @@ export function App({ services }: { services: AppServices }) {
               <CrashBoundary>
                 <AppContent />
               </CrashBoundary>
+              <LanguageSync />
             </ThemeProvider>
           </SafeAreaProvider>
         </I18nextProvider>

@@ -1,19 +1,12 @@
-import { useLayoutEffect } from 'react';
-
 import { OfflineBannerLayout } from '@/components/common/OfflineBannerLayout';
 import { ToastHost } from '@/components/common/ToastHost';
 import { useConnectionSync } from '@/hooks/common/useConnectionSync';
-import { useLanguage } from '@/hooks/common/useLanguage';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import { useSessionSync } from '@/hooks/common/useSessionSync';
 
 import { AppNavigation } from './navigation/AppNavigation';
 
 /** A component of its own, so that the updates it receives do not re-render the navigator. */
 function BackgroundSync() {
-  const { translator } = useRuntime();
-  const language = useLanguage();
-  useLayoutEffect(() => void translator.changeLanguage(language), [language, translator]);
   useSessionSync();
   useConnectionSync();
   return null;

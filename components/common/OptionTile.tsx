@@ -21,6 +21,7 @@ interface OptionTileProps {
 export function OptionTile({ label, detail, icon, isSelected, ...props }: OptionTileProps) {
   const styles = useStyles();
   const { layout = 'centered' } = props;
+  const isLabelAlone = layout === 'centered' && !detail && !icon;
   const align = layout === 'centered' ? 'center' : 'left';
 
   return (
@@ -34,7 +35,7 @@ export function OptionTile({ label, detail, icon, isSelected, ...props }: Option
     >
       {icon && <Icon name={icon} tone={isSelected ? 'link' : 'text'} />}
       <View style={layout !== 'centered' && styles.text}>
-        <Text variant="label" weight="bold" align={align}>
+        <Text variant={isLabelAlone ? 'cardTitle' : 'label'} weight="bold" align={align}>
           {label}
         </Text>
         {detail ? (

@@ -44,7 +44,7 @@ export function ReceiptSummary({ order }: { order: Order }) {
           {t(`orders.statuses.${status}`)}
         </Text>
         <Text variant="secondary" align="center">
-          {status === 'collected' ? order.storeName : detail}
+          {status === 'collected' ? t('orders.receipt.thanks') : detail}
         </Text>
       </View>
       <Divider isDashed style={styles.divider} />

@@ -11,6 +11,7 @@ import { getOpeningStatus } from '@/domain/stores/openingHours';
 import type { Store } from '@/domain/stores/types';
 import { describeNextOpening, describeTodaysHours } from '@/hooks/stores/hoursText';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
+import { useIsLargeText } from '@/hooks/theme/useIsLargeText';
 
 const STATE_TONES = { open: 'success', closesSoon: 'warning', closed: 'error' } as const;
 
@@ -33,6 +34,7 @@ export const StoreCard = memo(function StoreCard({
 }: StoreCardProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const { state, blockedReason, opensAt } = getOpeningStatus(store, now);
 
   return (
@@ -58,8 +60,8 @@ export const StoreCard = memo(function StoreCard({
         </View>
         <Text variant="secondary">{store.address}</Text>
       </ScalePressable>
-      <View style={styles.footer}>
-        <View style={styles.hours}>
+      <View style={isLargeText ? styles.stackedFooter : styles.footer}>
+        <View style={[styles.hours, !isLargeText && styles.hoursInRow]}>
           <View style={styles.statusRow}>
             <Badge label={t(`stores.states.${state}`)} tone={STATE_TONES[state]} />
             <Text variant="secondary">{describeTodaysHours(t, store, now)}</Text>
@@ -95,7 +97,9 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   name: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  hours: { flexGrow: 1, flexBasis: 130, gap: spacing.xs },
+  stackedFooter: { gap: spacing.md },
+  hours: { gap: spacing.xs },
+  hoursInRow: { flexGrow: 1, flexBasis: 130 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

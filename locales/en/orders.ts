@@ -78,6 +78,7 @@ export const orders = {
   },
   receipt: {
     title: 'Receipt',
+    thanks: 'Thank you for picking Petik.',
     view: 'View receipt',
     track: 'Track order',
     paid: 'Paid',

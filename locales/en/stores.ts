@@ -32,7 +32,7 @@ export const stores = {
   emptyMessage: 'Please check again a little later.',
   unavailableTitle: 'Sold out at {{name}}',
   unavailableMessage: 'This store can’t make {{items}} right now. The rest of your cart stays.',
-  unavailableConfirm: 'Remove and switch store',
+  unavailableConfirm: 'Remove and switch',
   unavailableCancel: 'Keep my cart',
   blocked: {
     closed: '{{name}} is closed.',

@@ -81,6 +81,7 @@ export const orders: typeof english = {
   },
   receipt: {
     title: 'Resit',
+    thanks: 'Terima kasih kerana memilih Petik.',
     view: 'Lihat resit',
     track: 'Jejak pesanan',
     paid: 'Dibayar',

@@ -11,6 +11,7 @@ import { Screen } from '@/components/common/Screen';
 import { MapSheetLayout } from '@/components/stores/MapSheetLayout';
 import { StoreCard } from '@/components/stores/StoreCard';
 import { StoreListHeader } from '@/components/stores/StoreListHeader';
+import { StoreListSkeleton } from '@/components/stores/StoreListSkeleton';
 import { StoreMapPanel } from '@/components/stores/StoreMapPanel';
 import { spacing } from '@/constants/theme';
 import {
@@ -20,6 +21,7 @@ import {
 } from '@/domain/stores/storeSearch';
 import type { Store } from '@/domain/stores/types';
 import { useSelectedStore, useStoresQuery } from '@/hooks/common/useCatalog';
+import { useHasQueryFailed } from '@/hooks/common/useHasQueryFailed';
 import { useNow } from '@/hooks/common/useNow';
 import { useStoreChange } from '@/hooks/stores/useStoreChange';
 import { useUserPosition } from '@/hooks/stores/useUserPosition';
@@ -29,6 +31,7 @@ export function StoresScreen({ navigation }: ScreenProps<'Stores'>) {
   const { t } = useTranslation();
   const now = useNow();
   const storesQuery = useStoresQuery();
+  const hasFailed = useHasQueryFailed(storesQuery);
   const selectedStore = useSelectedStore();
   const { status, position, refresh } = useUserPosition();
   const [searchText, setSearchText] = useState('');
@@ -77,7 +80,7 @@ export function StoresScreen({ navigation }: ScreenProps<'Stores'>) {
   return (
     <Screen body="fixed" background="surface">
       <MapSheetLayout
-        shouldExpand={isSearching || (storesQuery.isError && !storesQuery.data)}
+        shouldExpand={isSearching || hasFailed}
         map={
           <StoreMapPanel
             stores={stores}
@@ -101,7 +104,7 @@ export function StoresScreen({ navigation }: ScreenProps<'Stores'>) {
           </>
         }
       >
-        <ListContent query={storesQuery}>
+        <ListContent query={storesQuery} skeleton={<StoreListSkeleton />}>
           {() => (
             <FlashList
               ref={list}

@@ -49,6 +49,7 @@ export async function captureMemberCheckout(stage: Stage) {
 export async function captureGuestCart(stage: Stage) {
   const phone = await stage.openPhone({ cart: await createCart() });
   await phone.press(/^View cart/);
+  await phone.waitForText('Subtotal');
   await phone.capture('cart-guest', SCREEN_VARIANTS);
   await phone.press('Remove Cameron Greens');
   await phone.press('Remove Watermelon Cooler');
@@ -80,6 +81,7 @@ export async function captureDifficultCart(stage: Stage) {
   ];
   const phone = await stage.openPhone({ user: await createMember(), storeId: store.id, cart });
   await phone.press(/^View cart/);
+  await phone.waitForText('Subtotal');
   await phone.capture('checkout-20-lines', ['small']);
   await phone.capture('checkout-20-lines-end', [], phone.page.getByText('Subtotal'));
 

@@ -77,6 +77,7 @@ export async function captureLongNameWithoutImage(stage: Stage) {
   const phone = await stage.openPhone({ storeId });
   await phone.openTab('Menu');
   await phone.enterText(SEARCH_LABEL, 'kampung orchard');
+  await phone.waitForText(/^Kampung Orchard/);
   await phone.capture('menu-long-name', ['small']);
 
   await phone.press(/^Kampung Orchard/);
@@ -104,6 +105,7 @@ export async function captureFavourites(stage: Stage) {
   ];
   const phone = await stage.openPhone({ user, storeId });
   await phone.press('See all');
+  await phone.waitForText('Sold out here');
   await phone.capture('favourites', ORDERING_VARIANTS);
 
   await phone.press('Remove Mango Swirl from favourites');

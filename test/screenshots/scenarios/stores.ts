@@ -42,13 +42,14 @@ export async function captureLocationDenied(stage: Stage) {
 export async function captureLocationSwitchedOff(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember({ locationEnabled: false }) });
   await phone.press('Stores');
+  await phone.waitForText('Change in Profile');
   await phone.capture('location-switched-off');
 }
 
 export async function captureStoresWithoutData(stage: Stage) {
   const phone = await stage.openPhone({ beforeLoad: holdFirestoreRequests });
   await phone.press('Stores');
-  await phone.capture('loading');
+  await phone.capture('loading', ['dark']);
   await phone.setConnected(false);
   await phone.capture('offline-first-launch', ['small']);
 }
