@@ -47,7 +47,7 @@ export function SeasonalCard({ item, isSoldOut, width }: SeasonalCardProps) {
             {t('menu.item.grownIn', { origin: item.farmOrigin })}
           </Text>
         ) : null}
-        <Text variant="label" weight="bold">
+        <Text variant="label" weight="bold" style={styles.price}>
           {t('home.priceFrom', { priceSen })}
         </Text>
       </View>
@@ -65,5 +65,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  text: { flex: 1, gap: 5, paddingLeft: spacing.lg, paddingVertical: spacing.md },
+  // Stretched, so that badges and prices line up from card to card.
+  text: {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: 5,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.lg,
+  },
+  price: { marginTop: 'auto' },
 }));

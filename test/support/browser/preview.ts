@@ -54,8 +54,7 @@ export async function startPreview(): Promise<Preview> {
   const browser = await chromium.launch({
     executablePath:
       process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
-    // Hinting spaces letters unevenly, which phones do not.
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    args: ['--disable-gpu', '--disable-quic'],
   });
   const metro = process.env.PREVIEW_URL ? undefined : await startMetro();
   return {
