@@ -10,6 +10,8 @@ import type { Preview } from './preview';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const BUNDLE_TIMEOUT_MS = 300_000;
+/** The request that closes a Firestore channel. */
+const TERMINATION_URL = /TYPE=terminate/;
 
 export interface PhoneOptions {
   /** Signs in as this user after the launch. */
@@ -75,7 +77,9 @@ export async function openPhone({ browser, url }: Preview, options: PhoneOptions
     setConnected: (isConnected: boolean) =>
       page.evaluate((value) => petik.connectivity.setConnected(value), isConnected),
     async close() {
-      const termination = page.waitForRequest(/TYPE=terminate/, { timeout: 2000 });
+      // The newest route wins, so this request passes even if the scenario holds all others.
+      await page.route(TERMINATION_URL, (route) => route.continue());
+      const termination = page.waitForResponse(TERMINATION_URL, { timeout: 2000 });
       await page.evaluate(() => petik.disconnect());
       // A page that never reached Firestore has no channel to terminate.
       await Promise.allSettled([termination]);
