@@ -9,7 +9,7 @@ import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
 import { useAppTheme } from '@/hooks/theme/useAppTheme';
 import { useIsNarrow } from '@/hooks/theme/useIsNarrow';
 
-const ILLUSTRATION_SIZE = 156;
+const ILLUSTRATION_SIZE = 144;
 const COMPACT_ILLUSTRATION_SIZE = 108;
 const MAX_FONT_SCALE = 1.4;
 
@@ -31,7 +31,7 @@ export function GiftCardFace({ caption, amountText, isCompact }: GiftCardFacePro
       end={{ x: 1, y: 0.7 }}
       style={styles.card}
     >
-      <View style={styles.circle} />
+      <View style={[styles.circle, hasCompactIllustration && styles.compactCircle]} />
       <View style={styles.text}>
         <Logo size={22} isOnColor />
         <View accessible>
@@ -67,13 +67,14 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   circle: {
     position: 'absolute',
-    top: -60,
-    left: '62%',
+    top: -56,
+    right: -76,
     width: 250,
     height: 250,
     borderRadius: radius.pill,
     backgroundColor: colors.overlayLight,
   },
+  compactCircle: { right: -120 },
   // It never shrinks: with a long amount, the illustration is clipped and the amount stays whole.
   text: { flexGrow: 1, alignSelf: 'stretch', justifyContent: 'space-between', gap: spacing.md },
 }));

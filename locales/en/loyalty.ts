@@ -34,7 +34,7 @@ export const loyalty = {
     emptyTitle: 'New rewards are being picked',
     emptyMessage: 'Your points are safe and don’t expire.',
     loadFailed: 'We couldn’t load the rewards.',
-    terms: 'A reward covers one item in any size. Options and add-ons are extra.',
+    terms: 'A reward covers any size. Options and add-ons are extra.',
   },
   vouchers: {
     title: 'Vouchers',

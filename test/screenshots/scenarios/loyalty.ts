@@ -67,7 +67,7 @@ export async function captureLoadingAndOffline(stage: Stage) {
   await phone.setConnected(false);
   await phone.capture('history-offline');
   await phone.press('Back');
-  await phone.page.getByText('Your points').scrollIntoViewIfNeeded();
+  await phone.page.getByText('Your points', { exact: true }).scrollIntoViewIfNeeded();
   await phone.capture('rewards-offline-uncached');
 }
 

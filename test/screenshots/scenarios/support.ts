@@ -37,9 +37,11 @@ export async function captureConversations(stage: Stage) {
   await phone.capture('list', ORDERING_VARIANTS);
 
   await phone.press(/^Feedback,/);
+  await phone.waitForText('We read every one');
   await phone.capture('thread-feedback');
   await phone.press('Back');
   await phone.press(/^General question,/);
+  await phone.waitForText('This conversation is resolved');
   await phone.capture('thread-resolved');
   await phone.press('Back');
   await phone.press(/^Order help,/);
