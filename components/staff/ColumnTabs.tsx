@@ -40,6 +40,7 @@ export function ColumnTabs({ columns, selectedStatus, onSelect }: ColumnTabsProp
           weight="semiBold"
           tone={tone}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
           adjustsFontSizeToFit
         >
           {name}

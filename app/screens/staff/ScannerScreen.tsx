@@ -17,6 +17,7 @@ import { usePermission } from '@/hooks/common/usePermission';
 import { useServices } from '@/hooks/common/useRuntime';
 import { usePickupScan } from '@/hooks/staff/usePickupScan';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
+import { useAppTheme } from '@/hooks/theme/useAppTheme';
 
 export function ScannerScreen({ navigation }: ScreenProps<'StaffScanner'>) {
   const { t } = useTranslation();
@@ -26,6 +27,8 @@ export function ScannerScreen({ navigation }: ScreenProps<'StaffScanner'>) {
   const { QrScanner } = useServices().camera;
   const { state: permission, request: requestPermission, openSettings } = usePermission('camera');
   const { isChecking, handover, error, reportCode, dismissResult } = usePickupScan();
+  // The screen is dark in both themes, so it uses the variant that is white in each.
+  const buttonVariant = useAppTheme().isDark ? 'contrast' : 'outline';
 
   useEffect(() => {
     if (permission === 'undetermined') requestPermission();
@@ -71,14 +74,14 @@ export function ScannerScreen({ navigation }: ScreenProps<'StaffScanner'>) {
       )}
       {handover || error ? (
         <Button
-          variant="outline"
+          variant={buttonVariant}
           icon="scan"
           label={t(handover ? 'staff.scanner.scanNext' : 'staff.scanner.scanAgain')}
           onPress={dismissResult}
         />
       ) : (
         <Button
-          variant="outline"
+          variant={buttonVariant}
           icon="keypad"
           label={t('staff.handover.title')}
           onPress={() => navigation.navigate('StaffHandover')}
