@@ -34,7 +34,7 @@ export async function captureMemberCheckout(stage: Stage) {
   await phone.press(/RM5/, 'radio');
   await phone.waitForText('−RM5.00');
   await phone.capture('checkout', ORDERING_VARIANTS);
-  await phone.capture('checkout-totals', ORDERING_VARIANTS, phone.page.getByText('Subtotal'));
+  await phone.capture('checkout-totals', ORDERING_VARIANTS, phone.page.getByText('−RM5.00'));
 
   await phone.press(/^Pick up now/);
   await phone.capture('pickup-times', ORDERING_VARIANTS);
