@@ -1,6 +1,5 @@
 import { initializeApp } from 'firebase/app';
 import { browserSessionPersistence } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
 
 import { createBackend } from '@/services/backend/createBackend';
 import type { KeyValueStorage } from '@/services/device/types';
@@ -10,6 +9,7 @@ import { createFakeDevice } from './createFakeDevice';
 import { createEmulatorClient, EMULATOR_OPTIONS } from './emulatorClient';
 import { PaymentFrame } from './fakes/PaymentFrame';
 import { createFontScaleControl } from './fakes/textSize';
+import { trackListeners } from './listenerTracking';
 import { startPushDelivery } from './pushDelivery';
 
 /** Each tab is a phone of its own, so a member and staff can be signed in side by side. */
@@ -21,22 +21,19 @@ const tabStorage: KeyValueStorage = {
 
 export function createBrowserServices() {
   const firebase = createEmulatorClient(initializeApp(EMULATOR_OPTIONS), browserSessionPersistence);
+  const { backend, stopListeners } = trackListeners(createBackend(firebase));
   const services = {
     ...createFakeDevice(),
     storage: tabStorage,
     secureStorage: tabStorage,
     PaymentWebView: PaymentFrame,
-    backend: createBackend(firebase),
+    backend,
   } satisfies AppServices;
   startPushDelivery(services.push);
 
-  // The emulator would queue updates for a closed page until it stalls every other listener.
-  const disconnect = () => disableNetwork(firebase.firestore);
-  addEventListener('beforeunload', disconnect);
-
   // The screenshot run and the browser console reach the fakes' controls here.
   Object.assign(globalThis, {
-    petik: { ...services, disconnect, setFontScale: createFontScaleControl() },
+    petik: { ...services, stopListeners, setFontScale: createFontScaleControl() },
   });
   return services;
 }

@@ -9,6 +9,8 @@ import { auth } from '@/test/support/backend';
 import type { Preview } from './preview';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+/** Long enough for the SDK to send its removals to the emulator. */
+const LISTENER_REMOVAL_MS = 500;
 const BUNDLE_TIMEOUT_MS = 300_000;
 /** The request that closes a Firestore channel. */
 const TERMINATION_URL = /TYPE=terminate/;
@@ -79,10 +81,9 @@ export async function openPhone({ browser, url }: Preview, options: PhoneOptions
     async close() {
       // The newest route wins, so this request passes even if the scenario holds all others.
       await page.route(TERMINATION_URL, (route) => route.continue());
-      const termination = page.waitForResponse(TERMINATION_URL, { timeout: 2000 });
-      await page.evaluate(() => petik.disconnect());
-      // A page that never reached Firestore has no channel to terminate.
-      await Promise.allSettled([termination]);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.evaluate(() => petik.stopListeners());
+      await page.waitForTimeout(LISTENER_REMOVAL_MS);
       await context.close();
     },
   };
