@@ -95,7 +95,7 @@ export async function captureUnloadedList(stage: Stage) {
   await refuseFirestoreQueries(phone.page, 'giftCards');
   await phone.press('Gift cards');
   await phone.press(/^My gift cards/);
-  await phone.waitForText('Try again');
+  await phone.waitForText('Something went wrong');
   await phone.capture('list-error');
 
   await holdFirestoreRequests(phone.page);

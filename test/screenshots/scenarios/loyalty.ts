@@ -77,7 +77,7 @@ export async function captureLoadErrors(stage: Stage) {
     await refuseFirestoreQueries(phone.page, collectionId);
   }
   await phone.openTab('Rewards');
-  await phone.waitForText('Try again');
+  await phone.waitForText('Something went wrong');
   await phone.capture('rewards-error', ['small']);
 
   for (const [link, name] of [

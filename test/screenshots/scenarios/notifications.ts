@@ -5,7 +5,6 @@ import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createMember, readDocument } from '@/test/support/backend';
 import { createNotification } from '@/test/support/backend/messaging';
 import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
-import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 import { waitUntil } from '@/test/support/waitUntil';
 
 const EVENTS: NotificationEvent[] = [
@@ -72,13 +71,8 @@ export async function captureEmptyNotifications(stage: Stage) {
 
 export async function captureUnloadedNotifications(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember() });
-  await refuseFirestoreQueries(phone.page, 'notifications');
-  await phone.press('Notifications');
-  await phone.waitForText('Try again');
-  await phone.capture('error');
-
   await holdFirestoreRequests(phone.page);
-  await phone.press('Try again');
+  await phone.press('Notifications');
   await phone.capture('loading');
 
   await phone.setConnected(false);

@@ -137,7 +137,7 @@ export async function captureUnloadedDeletion(stage: Stage) {
   });
   await phone.openTab('Profile');
   await phone.press('Delete account');
-  await phone.waitForText('Try again');
+  await phone.waitForText('Something went wrong');
   await phone.capture('deletion-error');
 
   await holdFirestoreRequests(phone.page);

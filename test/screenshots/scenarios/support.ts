@@ -92,7 +92,7 @@ export async function captureUnloadedSupport(stage: Stage) {
   const phone = await stage.openPhone({ user: await createMember() });
   await refuseFirestoreQueries(phone.page, 'supportTickets');
   await openSupport(phone);
-  await phone.waitForText('Try again');
+  await phone.waitForText('Something went wrong');
   await phone.capture('error');
 
   await holdFirestoreRequests(phone.page);
@@ -110,7 +110,7 @@ export async function captureRefusedThread(stage: Stage) {
     petik.push.tap({ title: '', body: '', data: { target: 'supportTicket', ticketId: 'deleted' } }),
   );
   await phone.capture('thread-loading');
-  await phone.waitForText('Try again');
+  await phone.waitForText('Something went wrong');
   await phone.capture('thread-error');
 }
 
