@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '@/constants/theme';
+import { useMenuQuery } from '@/hooks/common/useCatalog';
 import { useIsOffline } from '@/hooks/common/useIsOffline';
 import { useStaffStoreId } from '@/hooks/common/useSession';
 import { createThemedStyles } from '@/hooks/theme/createThemedStyles';
@@ -17,6 +18,7 @@ export function OfflineBannerLayout({ children }: PropsWithChildren) {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const isStaff = useStaffStoreId() !== undefined;
+  const canBrowse = useMenuQuery().data !== undefined && !isStaff;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(
     () => (isOffline ? { ...insets, top: 0 } : insets),
@@ -31,7 +33,7 @@ export function OfflineBannerLayout({ children }: PropsWithChildren) {
           tone="warning"
           icon="cloud-offline-outline"
           title={t('common.offlineTitle')}
-          message={isStaff ? undefined : t('navigation.offlineMessage')}
+          message={canBrowse ? t('navigation.offlineMessage') : undefined}
           style={[styles.banner, { marginTop: insets.top + spacing.sm }]}
         />
       )}

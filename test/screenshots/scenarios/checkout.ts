@@ -136,7 +136,7 @@ export async function capturePayment(stage: Stage) {
   await phone.capture('payment-opening');
   await releaseLauncherRequest();
   await declineButton.waitFor();
-  await phone.capture('payment', SCREEN_VARIANTS);
+  await phone.capture('payment', ORDERING_VARIANTS);
 
   const navigatePage = (navigationUrl: string) =>
     phone.page.evaluate((data) => postMessage(data), { navigationUrl });

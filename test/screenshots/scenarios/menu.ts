@@ -4,6 +4,7 @@ import { createCartLine, createMember, createMenuItem, firestore } from '@/test/
 import { createFavourite } from '@/test/support/backend/favourites';
 import { emptyFirestoreQueries } from '@/test/support/browser/emptyFirestoreQueries';
 import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 
 const SEARCH_LABEL = 'Search drinks or ingredients';
 
@@ -125,4 +126,21 @@ export async function captureEmptyMenu(stage: Stage) {
   await phone.openTab('Menu');
   await phone.waitForText('Nothing on the menu right now');
   await phone.capture('menu-empty');
+}
+
+export async function captureUnloadedFavourites(stage: Stage) {
+  const phone = await stage.openPhone({
+    user: await createMember(),
+    beforeLoad: (page) => refuseFirestoreQueries(page, 'favourites'),
+  });
+  await phone.openTab('Profile');
+  await phone.press(/^Favourites/);
+  await phone.waitForText('Try again');
+  await phone.capture('favourites-error');
+
+  await holdFirestoreRequests(phone.page);
+  await phone.press('Try again');
+  await phone.capture('favourites-loading');
+  await phone.setConnected(false);
+  await phone.capture('favourites-offline');
 }

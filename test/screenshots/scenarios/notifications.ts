@@ -5,6 +5,7 @@ import { ORDERING_VARIANTS, type Stage } from '@/test/screenshots/stage';
 import { createMember, readDocument } from '@/test/support/backend';
 import { createNotification } from '@/test/support/backend/messaging';
 import { holdFirestoreRequests } from '@/test/support/browser/holdFirestoreRequests';
+import { refuseFirestoreQueries } from '@/test/support/browser/refuseFirestoreQueries';
 import { waitUntil } from '@/test/support/waitUntil';
 
 const EVENTS: NotificationEvent[] = [
@@ -85,4 +86,12 @@ export async function captureGuestNotifications(stage: Stage) {
   await phone.press('Notifications');
   await phone.waitForText('Stay in the loop');
   await phone.capture('guest');
+}
+
+export async function captureRefusedNotifications(stage: Stage) {
+  const phone = await stage.openPhone({ user: await createMember() });
+  await refuseFirestoreQueries(phone.page, 'notifications');
+  await phone.press('Notifications');
+  await phone.waitForText('Something went wrong on our side');
+  await phone.capture('error');
 }
