@@ -41,6 +41,7 @@ export const AvailabilityRow = memo(function AvailabilityRow({
         />
       </View>
       <Switch
+        accessible
         aria-label={t('staff.soldOut.switchLabel', { name: item.name })}
         value={isAvailable}
         onValueChange={(value) => onChange(item, value)}

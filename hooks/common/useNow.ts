@@ -11,7 +11,9 @@ export function useNow(intervalMs = MINUTE_MS): Date {
   const [now, setNow] = useState(() => clock.now());
 
   useEffect(() => {
-    const delayMs = intervalMs - (clock.now().getTime() % intervalMs);
+    // Counted from `now`, so that a slow render cannot skip a boundary.
+    const boundaryMs = now.getTime() - (now.getTime() % intervalMs) + intervalMs;
+    const delayMs = Math.min(intervalMs, Math.max(0, boundaryMs - clock.now().getTime()));
     const timer = setTimeout(() => setNow(clock.now()), delayMs);
     return () => clearTimeout(timer);
   }, [clock, intervalMs, now]);

@@ -16,6 +16,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: { configure: jest.fn() },
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-notifications', () => {
