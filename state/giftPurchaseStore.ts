@@ -13,5 +13,8 @@ export interface GiftPurchaseState {
 /** Kept in secure storage, because the request holds the recipient's phone number. */
 export function createGiftPurchaseStore(secureStorage: KeyValueStorage) {
   const isValid = (stored: unknown) => object().isValidSync(stored);
-  return createPersistedStore<GiftPurchaseState>({ name: 'giftPurchase', storage: secureStorage, isValid }, () => ({}));
+  return createPersistedStore<GiftPurchaseState>(
+    { name: 'giftPurchase', storage: secureStorage, isValid },
+    () => ({}),
+  );
 }

@@ -17,6 +17,9 @@ function QrScanner({ onScan }: QrScannerProps) {
 }
 
 export const camera: CameraService = {
-  ...createPermissionService(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  ...createPermissionService(
+    Camera.getCameraPermissionsAsync,
+    Camera.requestCameraPermissionsAsync,
+  ),
   QrScanner,
 };
