@@ -3,7 +3,7 @@ import { Filter, type Transaction } from 'firebase-admin/firestore';
 import { ApiFailure } from '@/domain/api';
 import { normalizeCode } from '@/domain/common/codes';
 import type { DocumentFields } from '@/domain/common/documents';
-import { keepValid } from '@/domain/common/parsing';
+import { getValidValue, keepValid } from '@/domain/common/parsing';
 import { MINUTE_MS } from '@/domain/common/time';
 import { parseVoucher } from '@/domain/loyalty/parseVoucher';
 import type { Voucher } from '@/domain/loyalty/types';
@@ -31,7 +31,7 @@ async function readVoucher(
   voucherId: string,
 ): Promise<Voucher | undefined> {
   const fields = await readDocument(getUnparsedVouchers(services).doc(voucherId), transaction);
-  return fields && keepValid([parseVoucher(fields)])[0];
+  return fields && getValidValue(parseVoucher(fields));
 }
 
 /**

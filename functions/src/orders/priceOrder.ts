@@ -1,7 +1,7 @@
 import { ApiFailure } from '@/domain/api';
 import { priceLine } from '@/domain/cart/linePricing';
 import { getMinimumChargeShortfallSen } from '@/domain/cart/totals';
-import { keepValid } from '@/domain/common/parsing';
+import { getValidValue, keepValid } from '@/domain/common/parsing';
 import { parseMenuItem } from '@/domain/menu/parseMenuItem';
 import type { MenuItemsById } from '@/domain/menu/types';
 import type { PlaceOrderRequest } from '@/domain/orders/api';
@@ -30,7 +30,7 @@ export async function readCatalog(
     ...itemIds.map((itemId) => getCollection(firestore, 'menuItems').doc(itemId)),
   );
   const [storeFields = {}, ...itemFields] = snapshots.map((snapshot) => snapshot.data() ?? {});
-  const [store] = keepValid([parseStore(storeFields)]);
+  const store = getValidValue(parseStore(storeFields));
   const items = keepValid(itemFields.map((fields) => parseMenuItem(fields)));
   return { store, itemsById: new Map(items.map((item) => [item.id, item])) };
 }

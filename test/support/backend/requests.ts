@@ -1,14 +1,7 @@
 import { getDevServerUrl, getFunctionsUrl } from '@/dev/common/addresses';
+import { postJson } from '@/dev/common/postJson';
 import { ApiFailure, type CallableName, type RequestOf, type ResponseOf } from '@/domain/api';
 import { waitUntil } from '@/test/support/waitUntil';
-
-function postJson(url: string, body: unknown, headers = {}) {
-  return fetch(url, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json', ...headers },
-    body: JSON.stringify(body),
-  });
-}
 
 /** The Functions emulator accepts an unsigned ID token. */
 function createIdToken(userId: string): string {
